@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { isCalendarDate } from '../chinaTime.js';
+import { reportIssue } from '../issues.js';
+import { normalizeInput } from '../text.js';
+
+// Only year-first forms are accepted: 01/02/2027 is ambiguous.
+const SEPARATED_DATE_PATTERN = /^((?:19|20)\d{2})[-/.年 ]+(\d{1,2})[-/.月 ]+(\d{1,2}) ?[日号]?$/;
+const COMPACT_DATE_PATTERN = /^((?:19|20)\d{2})(\d{2})(\d{2})$/;
+
+/** Parses 2027-01-31, 2027/1/31, 2027年1月31日 or 20270131 to YYYY-MM-DD. */
+export const dateSchema = z
+  .string()
+  .max(40)
+  .transform((input, context) => {
+    const text = normalizeInput(input);
+    if (text === '') return reportIssue(context, 'REQUIRED');
+
+    const match = SEPARATED_DATE_PATTERN.exec(text) ?? COMPACT_DATE_PATTERN.exec(text);
+    if (!match) return reportIssue(context, 'DATE_INVALID');
+
+    const [, year, month, day] = match;
+    const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+    return isCalendarDate(date) ? date : reportIssue(context, 'DATE_NOT_IN_CALENDAR');
+  })
+  .describe('A China date, YYYY-MM-DD');

@@ -1,0 +1,3 @@
+export const accountMessages = {};
+
+export const accountFieldLabels = {};

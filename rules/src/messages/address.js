@@ -1,0 +1,3 @@
+export const addressMessages = {};
+
+export const addressFieldLabels = {};

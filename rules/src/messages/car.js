@@ -1,0 +1,3 @@
+export const carMessages = {};
+
+export const carFieldLabels = {};

@@ -1,0 +1,3 @@
+export const catalogMessages = {};
+
+export const catalogFieldLabels = {};

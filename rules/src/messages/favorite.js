@@ -1,0 +1,3 @@
+export const favoriteMessages = {};
+
+export const favoriteFieldLabels = {};

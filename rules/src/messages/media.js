@@ -1,0 +1,3 @@
+export const mediaMessages = {};
+
+export const mediaFieldLabels = {};

@@ -1,0 +1,3 @@
+export const newsMessages = {};
+
+export const newsFieldLabels = {};

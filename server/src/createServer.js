@@ -1,0 +1,65 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { MAX_JSON_BODY_BYTES } from '@milepost/rules/limits';
+import Fastify, { LogController } from 'fastify';
+import { sql } from 'kysely';
+import { systemClock } from './clock.js';
+import { ApiError } from './http/ApiError.js';
+import { registerConsoleFiles } from './http/consoleFiles.js';
+import { handleError } from './http/handleError.js';
+import { buildLoggerOptions } from './http/logging.js';
+import { registerOpenApi } from './http/openApi.js';
+import { compileSerializer, compileValidator } from './http/schemaCompilers.js';
+import { registerApi } from './registerApi.js';
+
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+/**
+ * Builds the Fastify server without listening. `db` comes from `connectDatabase`, `media` from
+ * `createMediaStore`, and `sms` is `{ async send({ phone, code, purpose }) }`.
+ */
+export async function createServer({
+  db,
+  sms,
+  media,
+  clock = systemClock,
+  trustProxy = false,
+  logStream = process.stdout,
+}) {
+  const server = Fastify({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy,
+    logger: buildLoggerOptions(logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(compileValidator);
+  server.setSerializerCompiler(compileSerializer);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new ApiError('NOT_FOUND');
+  });
+
+  // Any origin is safe here: requests carry a bearer token and never a cookie.
+  await server.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['ETag', 'Retry-After'],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  });
+  await server.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+    },
+  });
+  await registerOpenApi(server);
+
+  server.get('/health', { schema: { summary: 'Check that the database answers' } }, async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' };
+  });
+  await server.register(registerApi, { prefix: '/api/v1', context: { db, sms, media, clock } });
+  await server.register(registerConsoleFiles);
+
+  return server;
+}

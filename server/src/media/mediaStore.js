@@ -1,0 +1,3 @@
+export function createMediaStore(mediaDirectory) {
+  return { mediaDirectory };
+}

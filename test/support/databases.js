@@ -1,0 +1,44 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { loadEnvironmentFile } from '@milepost/server/settings';
+import pg from 'pg';
+
+/** Returns the URL of `databaseName` on the server in DATABASE_URL, or else on localhost. */
+export function getDatabaseUrl(databaseName) {
+  loadEnvironmentFile();
+  const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432`;
+  const url = new URL(process.env.DATABASE_URL || defaultUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/** Executes `sqlText` in the `postgres` maintenance database and returns the rows. */
+export async function executeMaintenanceQuery(sqlText, values) {
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+    return (await client.query(sqlText, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabase(databaseName) {
+  await executeMaintenanceQuery(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`,
+  );
+}
+
+export async function dropDatabase(databaseName) {
+  await executeMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+}
+
+/** Creates an empty database with a unique name. */
+export async function createTemporaryDatabase() {
+  const databaseName = `milepost_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(databaseName);
+  return { databaseName, databaseUrl: getDatabaseUrl(databaseName) };
+}

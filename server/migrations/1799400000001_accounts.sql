@@ -37,9 +37,10 @@ CREATE INDEX ON access_tokens (session_id);
 CREATE TABLE sms_codes (
   phone text NOT NULL,
   purpose text NOT NULL CHECK (purpose IN ('register', 'reset')),
-  code_hash text NOT NULL,
+  -- Null until the first code has been sent, and again once the code is used.
+  code_hash text,
   attempt_count integer NOT NULL DEFAULT 0,
-  created_at timestamptz(3) NOT NULL,
+  resend_at timestamptz(3) NOT NULL,
   expires_at timestamptz(3) NOT NULL,
   PRIMARY KEY (phone, purpose)
 );

@@ -2,10 +2,11 @@
 export class ApiError extends Error {
   /**
    * `code` is a key of MESSAGES and `params` fills its placeholders. `field` names the request
-   * field at fault. `details` holds extra properties of the response body.
+   * field at fault. `details` holds extra properties of the response body. `cause` is the
+   * underlying error, which is logged for a 5xx.
    */
-  constructor(code, { params, field, details, retryAfterSeconds } = {}) {
-    super(code);
+  constructor(code, { params, field, details, retryAfterSeconds, cause } = {}) {
+    super(code, { cause });
     this.name = 'ApiError';
     this.code = code;
     this.params = params;

@@ -40,9 +40,9 @@ export function handleError(error, request, reply) {
     return reply.status(400).send(buildValidationBody(error, language));
   }
 
-  const { code, params, field, details, retryAfterSeconds } = convertToApiError(error);
+  const { code, params, field, details, retryAfterSeconds, cause } = convertToApiError(error);
   const { status } = MESSAGES[code];
-  if (status >= 500) request.log.error({ err: error, req: request }, code);
+  if (status >= 500) request.log.error({ err: cause ?? error, req: request }, code);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
 
   const message = formatMessage(code, language, params);

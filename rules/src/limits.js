@@ -13,6 +13,7 @@ export const MAX_MILEAGE_KM = 2_000_000;
 export const MAX_ORDER_QTY = 5;
 
 export const MAX_CARS = 50;
+export const MAX_CAR_HISTORY_ENTRIES = 1000;
 export const MAX_ADDRESSES = 50;
 export const MAX_FAVORITES = 1000;
 

@@ -23,3 +23,18 @@ export const dateSchema = z
     return isCalendarDate(date) ? date : reportIssue(context, 'DATE_NOT_IN_CALENDAR');
   })
   .describe('A China date, YYYY-MM-DD');
+
+const MONTH_PATTERN = /^((?:19|20)\d{2})[-/.年 ]*(0?[1-9]|1[0-2]) ?月?$/;
+
+/** Parses 2019-08, 2019/8, 2019年8月 or 201908 to YYYY-MM. */
+export const monthSchema = z
+  .string()
+  .max(40)
+  .transform((input, context) => {
+    const match = MONTH_PATTERN.exec(normalizeInput(input));
+    if (!match) return reportIssue(context, 'MONTH_INVALID');
+
+    const [, year, month] = match;
+    return `${year}-${month.padStart(2, '0')}`;
+  })
+  .describe('A month, YYYY-MM');

@@ -28,6 +28,10 @@ export const validationMessages = {
     zh: '请按年、月、日的顺序输入，例如 2027-01-31',
   },
   DATE_NOT_IN_CALENDAR: { en: 'That date is not in the calendar', zh: '该日期不存在' },
+  MONTH_INVALID: {
+    en: 'Enter the year and month, like 2019-08',
+    zh: '请输入年份和月份，例如 2019-08',
+  },
   MOBILE_INVALID: {
     en: 'Enter an 11-digit mainland mobile number',
     zh: '请输入 11 位中国大陆手机号',

@@ -50,7 +50,11 @@ CREATE TABLE orders (
   CONSTRAINT orders_unique_idempotency_key UNIQUE (user_id, idempotency_key)
 );
 CREATE INDEX ON orders (user_id, created_at, id);
+CREATE INDEX ON orders (user_id, created_at, id) WHERE status IN ('Pending', 'Accepted');
+-- The orders whose last change was the shop's.
+CREATE INDEX ON orders (user_id, updated_at, id) WHERE status <> 'Cancelled' AND updated_at > created_at;
 CREATE INDEX ON orders (shop_id, created_at, id);
+CREATE INDEX ON orders (shop_id, redeem_code);
 CREATE INDEX ON orders (shop_id, status, created_at, id);
 CREATE INDEX ON orders (shop_id, completed_at) WHERE status = 'Completed';
 CREATE INDEX ON orders (car_id) WHERE car_id IS NOT NULL;

@@ -11,6 +11,155 @@ export const orderMessages = {
     en: '{shortfall} more to use this',
     zh: '还差 {shortfall} 可用',
   },
+  COUPON_NOT_CLAIMED: {
+    status: 404,
+    en: 'This coupon is not among your coupons',
+    zh: '您的账号下没有这张优惠券',
+  },
+  COUPON_ALREADY_USED: {
+    status: 409,
+    en: 'This coupon has already been used',
+    zh: '该优惠券已使用',
+  },
+  COUPON_UNAVAILABLE: {
+    status: 409,
+    en: 'This coupon is no longer available',
+    zh: '该优惠券已下架',
+  },
+  COUPON_SOLD_OUT: {
+    status: 409,
+    en: 'All of these coupons have been claimed',
+    zh: '该优惠券已被领完',
+  },
+  COUPON_LIMIT_REACHED: {
+    status: 409,
+    en: 'You have already claimed this coupon (limit {perUserLimit} per person)',
+    zh: '您已领取过该优惠券，每人限领 {perUserLimit} 张',
+  },
+  CLAIM_KEY_REUSED: {
+    status: 409,
+    en: 'An earlier attempt already claimed “{title}”',
+    zh: '此前的请求已领取“{title}”',
+  },
+  ORDER_KEY_REUSED: {
+    status: 409,
+    en: 'An earlier attempt already placed order {number}',
+    zh: '此前的提交已生成订单 {number}',
+  },
+  PRODUCT_UNAVAILABLE: { status: 409, en: 'This item is no longer available', zh: '该商品已下架' },
+  NOT_ENOUGH_STOCK: { status: 409, en: 'Not enough stock', zh: '库存不足' },
+  TOTAL_CHANGED: {
+    status: 409,
+    en: 'The price has changed. The total is now {total}',
+    zh: '价格有变动，当前合计 {total}',
+  },
+  ORDER_CAR_REQUIRED: {
+    status: 400,
+    en: 'Choose the car for this service',
+    zh: '请选择需要服务的车辆',
+  },
+  ORDER_CAR_NOT_FOUND: {
+    status: 404,
+    en: 'That car is not among your cars. Choose another',
+    zh: '未找到该车辆，请重新选择',
+  },
+  ORDER_ADDRESS_REQUIRED: { status: 400, en: 'Choose a delivery address', zh: '请选择收货地址' },
+  ORDER_ADDRESS_NOT_FOUND: {
+    status: 404,
+    en: 'That address is not among your addresses. Choose another',
+    zh: '未找到该地址，请重新选择',
+  },
+  ORDER_CONTENTION: {
+    status: 409,
+    en: 'The shop is very busy and your order was not placed. Please try again',
+    zh: '当前下单人数较多，订单未提交，请重试',
+  },
+  ORDER_NOT_ACCEPTED: {
+    status: 409,
+    en: 'Accept this order before completing it',
+    zh: '请先接单，再核销',
+  },
+  ORDER_JUST_ACCEPTED: {
+    status: 409,
+    en: 'The shop has just accepted this order, so it can’t be cancelled',
+    zh: '门店刚刚已接单，无法取消',
+  },
+  ORDER_ALREADY_ACCEPTED: {
+    status: 409,
+    en: 'This order has already been accepted',
+    zh: '该订单已接单',
+  },
+  ORDER_ALREADY_COMPLETED: {
+    status: 409,
+    en: 'This order is completed. Its code was used on {date} at {time}',
+    zh: '该订单已于 {date} {time} 核销完成',
+  },
+  ORDER_ALREADY_CANCELLED: { status: 409, en: 'This order has been cancelled', zh: '该订单已取消' },
+  ORDER_ALREADY_REJECTED: {
+    status: 409,
+    en: 'This order has been rejected by the shop',
+    zh: '该订单已被门店拒绝',
+  },
+  REDEEM_CODE_WRONG: {
+    status: 400,
+    en: 'Wrong code. Check it with the customer',
+    zh: '核销码不正确，请与顾客核对',
+  },
+  REDEEM_CODE_UNKNOWN: {
+    status: 404,
+    en: 'No order at your shop has this code',
+    zh: '本店没有使用该核销码的订单',
+  },
+  MAILING_SHOP_UNAVAILABLE: {
+    status: 409,
+    en: 'This shop is not taking parcels. Choose another',
+    zh: '该门店暂不提供寄件服务，请选择其他门店',
+  },
+  MAILING_SHOP_WRONG_CITY: {
+    status: 409,
+    en: 'Choose a shop in the sender’s city',
+    zh: '请选择寄件人所在城市的门店',
+  },
+  PICKUP_SLOT_UNAVAILABLE: {
+    status: 400,
+    en: 'Choose one of the pickup times in the next 7 days',
+    zh: '请选择未来 7 天内的取件时段',
+  },
+  FEE_NOT_ADJUSTABLE: {
+    status: 409,
+    en: 'Only a mailing order’s fee can be adjusted',
+    zh: '只有寄件订单可以调整运费',
+  },
+  REVIEW_ORDER_NOT_COMPLETED: {
+    status: 409,
+    en: 'Only a completed order can be reviewed',
+    zh: '订单完成后才能评价',
+  },
+  REVIEW_ALREADY_EXISTS: {
+    status: 409,
+    en: 'You have already reviewed this order',
+    zh: '您已评价过该订单',
+  },
 };
 
-export const orderFieldLabels = {};
+export const orderFieldLabels = {
+  productId: { en: 'Item', zh: '商品' },
+  qty: { en: 'Quantity', zh: '数量' },
+  expectedTotalCents: { en: 'Total', zh: '合计' },
+  userCouponId: { en: 'Coupon', zh: '优惠券' },
+  carId: { en: 'Car', zh: '车辆' },
+  addressId: { en: 'Address', zh: '地址' },
+  note: { en: 'Note', zh: '备注' },
+  reason: { en: 'Reason', zh: '原因' },
+  redeemCode: { en: 'Redemption code', zh: '核销码' },
+  shopId: { en: 'Shop', zh: '门店' },
+  senderAddressId: { en: 'Sender address', zh: '寄件地址' },
+  recipientAddressId: { en: 'Recipient address', zh: '收件地址' },
+  parcelType: { en: 'Parcel type', zh: '物品类型' },
+  weightKg: { en: 'Weight', zh: '重量' },
+  pickupAt: { en: 'Pickup time', zh: '取件时间' },
+  feeCents: { en: 'Fee', zh: '运费' },
+  stars: { en: 'Rating', zh: '评分' },
+  comment: { en: 'Comment', zh: '评价内容' },
+  q: { en: 'Search', zh: '搜索内容' },
+};

@@ -4,8 +4,8 @@ import { createRateLimitError } from './ApiError.js';
 
 /**
  * Creates a fixed-window limiter that all servers share through PostgreSQL. Call `consumeAttempt`
- * before checking a guess, so that parallel guesses count, and never inside a transaction, which
- * would hold one pooled connection while waiting for another.
+ * before checking a guess, so that parallel guesses count. Inside a transaction, pass it as `db`:
+ * the outer instance would wait for a second pooled connection while the first is held.
  */
 export function createRateLimiter(db, { name, maxAttempts, windowSeconds }) {
   async function executeQuery({ text, values }) {

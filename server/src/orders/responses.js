@@ -88,3 +88,18 @@ export const customerOrderResponse = orderResponse.extend({
 });
 
 export const merchantOrderResponse = orderResponse.extend({ customerPhone: z.string().nullable() });
+
+const openOrderCounts = z.object({ Pending: z.int(), Accepted: z.int() });
+
+export const customerSummaryResponse = z.object({
+  counts: openOrderCounts,
+  openOrders: z.array(customerOrderResponse).describe('The newest 200 open orders'),
+  shopUpdates: z
+    .array(orderResponse.pick({ id: true, updatedAt: true }))
+    .describe('The 50 latest orders whose last change was the shop’s'),
+});
+
+export const merchantSummaryResponse = z.object({
+  counts: openOrderCounts,
+  newestPending: orderResponse.pick({ id: true, createdAt: true }).nullable(),
+});

@@ -1,0 +1,48 @@
+import { calculateMailingFeeCents, listPickupSlots } from '@milepost/rules/mailing';
+import { calculateOrderPrice } from '@milepost/rules/pricing';
+import { findDistrict } from '@milepost/rules/regions';
+import { sql } from 'kysely';
+import { ApiError, createNotFoundError } from '../http/ApiError.js';
+import { readAddressSnapshot, SHOP_SELECTIONS } from './snapshots.js';
+
+async function readShopColumns(db, shopId, sender) {
+  const { shopOwnerId, shopStatus, shop, cityCode, acceptsParcels } = await db
+    .selectFrom('shops')
+    .select([...SHOP_SELECTIONS, 'cityCode'])
+    .select(
+      sql`exists (select from products where shop_id = shops.id and kind = 'mailing' and status = 'Published')`.as(
+        'acceptsParcels',
+      ),
+    )
+    .where('id', '=', shopId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (shopStatus !== 'Approved' || !acceptsParcels) {
+    throw new ApiError('MAILING_SHOP_UNAVAILABLE', { field: 'shopId' });
+  }
+  if (cityCode !== findDistrict(sender.regionCode).city.code) {
+    throw new ApiError('MAILING_SHOP_WRONG_CITY', { field: 'shopId' });
+  }
+  return { shopId, shopOwnerId, shop };
+}
+
+/** Checks `input` against the current data and returns the order's columns, with `shopOwnerId`. */
+export async function buildMailingDraft(db, { userId, input, now }) {
+  const { shopId, parcelType, weightKg, pickupAt } = input;
+  if (!listPickupSlots(now).some((slot) => slot.pickupAt === pickupAt)) {
+    throw new ApiError('PICKUP_SLOT_UNAVAILABLE', { field: 'pickupAt' });
+  }
+
+  const readAddress = (field) =>
+    readAddressSnapshot(db, { userId, addressId: input[field], field });
+  const sender = await readAddress('senderAddressId');
+  const recipient = await readAddress('recipientAddressId');
+  const shopColumns = await readShopColumns(db, shopId, sender);
+
+  const estimatedFeeCents = calculateMailingFeeCents({ parcelType, weightKg });
+  return {
+    ...shopColumns,
+    mailing: { sender, recipient, parcelType, weightKg, pickupAt, estimatedFeeCents },
+    qty: 1,
+    ...calculateOrderPrice({ priceCents: estimatedFeeCents, qty: 1 }),
+  };
+}

@@ -38,3 +38,9 @@ export const monthSchema = z
     return `${year}-${month.padStart(2, '0')}`;
   })
   .describe('A month, YYYY-MM');
+
+/** Validates an ISO 8601 timestamp with a UTC offset, in the years 1900 to 2099. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .regex(/^(19|20)/);

@@ -12,6 +12,9 @@ import {
 } from './addresses.js';
 import { addressResponse } from './responses.js';
 
+const config = { access: 'customer' };
+const tags = ['Addresses'];
+
 function addRegion(address, request) {
   return { ...address, region: formatRegion(address.regionCode, getRequestLanguage(request)) };
 }
@@ -20,10 +23,10 @@ export function registerAddressRoutes(api, context) {
   api.get(
     '/addresses',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'List my addresses, oldest first',
-        tags: ['Addresses'],
+        tags,
         querystring: pageQuerySchema,
         response: { 200: definePage(addressResponse) },
       },
@@ -37,10 +40,10 @@ export function registerAddressRoutes(api, context) {
   api.post(
     '/addresses',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Add an address',
-        tags: ['Addresses'],
+        tags,
         body: addressSchema,
         response: { 201: addressResponse },
       },
@@ -54,10 +57,10 @@ export function registerAddressRoutes(api, context) {
   api.get(
     '/addresses/:id',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Read an address',
-        tags: ['Addresses'],
+        tags,
         params: idParamsSchema,
         response: { 200: addressResponse },
       },
@@ -71,10 +74,10 @@ export function registerAddressRoutes(api, context) {
   api.patch(
     '/addresses/:id',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Edit an address or make it the default',
-        tags: ['Addresses'],
+        tags,
         params: idParamsSchema,
         body: addressUpdateSchema,
         response: { 200: addressResponse },
@@ -89,10 +92,10 @@ export function registerAddressRoutes(api, context) {
   api.delete(
     '/addresses/:id',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Delete an address',
-        tags: ['Addresses'],
+        tags,
         params: idParamsSchema,
         response: { 204: noContentSchema },
       },

@@ -10,6 +10,9 @@ import {
 } from './history.js';
 import { historyEntryResponse } from './responses.js';
 
+const config = { access: 'customer' };
+const tags = ['Cars'];
+
 const entryParamsSchema = idParamsSchema.extend({ entryId: idSchema });
 
 function getRequestIds({ actor, params }) {
@@ -20,10 +23,10 @@ export function registerHistoryRoutes(api, context) {
   api.get(
     '/cars/:id/history',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'List a car’s completed orders and the owner’s entries, newest first',
-        tags: ['Cars'],
+        tags,
         params: idParamsSchema,
         querystring: pageQuerySchema,
         response: { 200: definePage(historyEntryResponse) },
@@ -35,10 +38,10 @@ export function registerHistoryRoutes(api, context) {
   api.post(
     '/cars/:id/history',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Add an entry for work done elsewhere',
-        tags: ['Cars'],
+        tags,
         params: idParamsSchema,
         body: historyEntrySchema,
         response: { 201: historyEntryResponse },
@@ -53,10 +56,10 @@ export function registerHistoryRoutes(api, context) {
   api.patch(
     '/cars/:id/history/:entryId',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Edit an entry; that of an order takes only mileageKm and isService',
-        tags: ['Cars'],
+        tags,
         params: entryParamsSchema,
         body: historyEntryUpdateSchema,
         response: { 200: historyEntryResponse },
@@ -68,10 +71,10 @@ export function registerHistoryRoutes(api, context) {
   api.delete(
     '/cars/:id/history/:entryId',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Delete one of the owner’s entries',
-        tags: ['Cars'],
+        tags,
         params: entryParamsSchema,
         response: { 204: noContentSchema },
       },

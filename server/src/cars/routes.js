@@ -5,14 +5,17 @@ import { createCar, deleteCar, getCar, listCars, updateCar } from './cars.js';
 import { registerHistoryRoutes } from './historyRoutes.js';
 import { carResponse } from './responses.js';
 
+const config = { access: 'customer' };
+const tags = ['Cars'];
+
 export function registerCarRoutes(api, context) {
   api.get(
     '/cars',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'List my cars, oldest first',
-        tags: ['Cars'],
+        tags,
         querystring: pageQuerySchema,
         response: { 200: definePage(carResponse) },
       },
@@ -23,10 +26,10 @@ export function registerCarRoutes(api, context) {
   api.post(
     '/cars',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Add a car',
-        tags: ['Cars'],
+        tags,
         body: carSchema,
         response: { 201: carResponse },
       },
@@ -38,10 +41,10 @@ export function registerCarRoutes(api, context) {
   api.get(
     '/cars/:id',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Read a car',
-        tags: ['Cars'],
+        tags,
         params: idParamsSchema,
         response: { 200: carResponse },
       },
@@ -52,10 +55,10 @@ export function registerCarRoutes(api, context) {
   api.patch(
     '/cars/:id',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Edit a car, its mileage or its reminders, or make it the default',
-        tags: ['Cars'],
+        tags,
         params: idParamsSchema,
         body: carUpdateSchema,
         response: { 200: carResponse },
@@ -67,10 +70,10 @@ export function registerCarRoutes(api, context) {
   api.delete(
     '/cars/:id',
     {
-      config: { access: 'customer' },
+      config,
       schema: {
         summary: 'Delete a car and its history',
-        tags: ['Cars'],
+        tags,
         params: idParamsSchema,
         response: { 204: noContentSchema },
       },

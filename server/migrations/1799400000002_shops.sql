@@ -39,6 +39,8 @@ CREATE TABLE shops (
 );
 CREATE INDEX ON shops USING gin (listed_city_codes) WHERE status = 'Approved';
 CREATE INDEX ON shops (status, submitted_at, id);
+CREATE INDEX ON shops (submitted_at, id);
+CREATE INDEX ON shops (city_code) WHERE status = 'Approved';
 CREATE INDEX ON shops (licence_no);
 
 CREATE TABLE shop_decisions (
@@ -51,3 +53,44 @@ CREATE TABLE shop_decisions (
   decided_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON shop_decisions (shop_id, decided_at);
+
+-- Servers cache each city's lists under this version. Triggers replace it, so that every writer
+-- invalidates the cache of every server.
+CREATE TABLE city_list_versions (
+  city_code text PRIMARY KEY,
+  -- The ID of the last transaction that changed the lists, so a bulk change writes the row once.
+  version xid8 NOT NULL
+);
+
+-- Serializes the commits that change a list. The triggers that call it are deferred, so it is the
+-- last lock that a transaction takes and cannot deadlock, whichever cities are involved.
+CREATE FUNCTION lock_city_lists() RETURNS void LANGUAGE sql AS $$
+  SELECT pg_advisory_xact_lock('city_list_versions'::regclass::bigint);
+$$;
+
+CREATE FUNCTION invalidate_city_lists(city_codes text[]) RETURNS void LANGUAGE sql AS $$
+  INSERT INTO city_list_versions (city_code, version)
+  SELECT DISTINCT unnest(city_codes), pg_current_xact_id()
+  ON CONFLICT (city_code) DO UPDATE SET version = excluded.version
+  WHERE city_list_versions.version <> excluded.version;
+$$;
+
+CREATE FUNCTION handle_shop_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF 'Approved' IN (OLD.status, NEW.status) THEN
+    PERFORM lock_city_lists();
+    PERFORM invalidate_city_lists(OLD.listed_city_codes || NEW.listed_city_codes);
+  END IF;
+  RETURN NULL;
+END;
+$$;
+
+CREATE CONSTRAINT TRIGGER shop_inserted_or_deleted AFTER INSERT OR DELETE ON shops
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_shop_change();
+
+-- The rating columns are omitted: a review reaches the lists when the cached copy expires.
+CREATE CONSTRAINT TRIGGER shop_updated
+  AFTER UPDATE OF
+    status, name, category, city_code, listed_city_codes, address, lat, lng, hours, phone, photo_keys
+  ON shops
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_shop_change();

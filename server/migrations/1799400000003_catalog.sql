@@ -13,6 +13,7 @@ CREATE TABLE products (
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL
 ) WITH (fillfactor = 80);
+CREATE INDEX ON products (shop_id, created_at, id);
 CREATE INDEX ON products (shop_id, status, created_at, id);
 
 CREATE TABLE coupons (
@@ -32,4 +33,46 @@ CREATE TABLE coupons (
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL
 );
+CREATE INDEX ON coupons (shop_id, created_at, id);
 CREATE INDEX ON coupons (shop_id, status, created_at, id);
+
+CREATE FUNCTION handle_offer_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF 'Published' IN (OLD.status, NEW.status) THEN
+    -- Locking before the read means that a concurrent approval or move of the shop is not missed.
+    PERFORM lock_city_lists();
+    PERFORM invalidate_city_lists(listed_city_codes)
+    FROM shops
+    WHERE id IN (OLD.shop_id, NEW.shop_id) AND status = 'Approved';
+  END IF;
+  RETURN NULL;
+END;
+$$;
+
+CREATE CONSTRAINT TRIGGER product_inserted_or_deleted AFTER INSERT OR DELETE ON products
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_offer_change();
+
+-- An order fires this only when it sells the product out.
+CREATE CONSTRAINT TRIGGER product_updated AFTER UPDATE ON products
+  INITIALLY DEFERRED FOR EACH ROW
+  WHEN (
+    (OLD.status, OLD.kind, OLD.title, OLD.price_cents, OLD.image_keys[1], OLD.stock = 0)
+    IS DISTINCT FROM
+    (NEW.status, NEW.kind, NEW.title, NEW.price_cents, NEW.image_keys[1], NEW.stock = 0)
+  )
+  EXECUTE FUNCTION handle_offer_change();
+
+CREATE CONSTRAINT TRIGGER coupon_inserted_or_deleted AFTER INSERT OR DELETE ON coupons
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_offer_change();
+
+-- A claim fires this only when it takes the last coupon.
+CREATE CONSTRAINT TRIGGER coupon_updated AFTER UPDATE ON coupons
+  INITIALLY DEFERRED FOR EACH ROW
+  WHEN (
+    (OLD.status, OLD.title, OLD.type, OLD.value, OLD.min_spend_cents, OLD.valid_from, OLD.valid_to,
+      OLD.claimed_qty = OLD.total_qty)
+    IS DISTINCT FROM
+    (NEW.status, NEW.title, NEW.type, NEW.value, NEW.min_spend_cents, NEW.valid_from, NEW.valid_to,
+      NEW.claimed_qty = NEW.total_qty)
+  )
+  EXECUTE FUNCTION handle_offer_change();

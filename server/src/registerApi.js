@@ -2,6 +2,7 @@ import { registerAccountRoutes } from './accounts/routes.js';
 import { registerAddressRoutes } from './addresses/routes.js';
 import { registerCarRoutes } from './cars/routes.js';
 import { registerCatalogRoutes } from './catalog/routes.js';
+import { registerCityListRoutes } from './cityLists/routes.js';
 import { registerUserCouponRoutes } from './coupons/routes.js';
 import { registerDashboardRoutes } from './dashboard/routes.js';
 import { registerFavoriteRoutes } from './favorites/routes.js';
@@ -20,6 +21,7 @@ export async function registerApi(api, { context }) {
   registerAddressRoutes(api, context);
   registerCarRoutes(api, context);
   registerCatalogRoutes(api, context);
+  registerCityListRoutes(api, context);
   registerUserCouponRoutes(api, context);
   registerDashboardRoutes(api, context);
   registerFavoriteRoutes(api, context);

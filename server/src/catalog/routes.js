@@ -1,1 +1,7 @@
-export function registerCatalogRoutes() {}
+import { registerCustomerCatalogRoutes } from './customerRoutes.js';
+import { registerMerchantCatalogRoutes } from './merchantRoutes.js';
+
+export function registerCatalogRoutes(api, context) {
+  registerCustomerCatalogRoutes(api, context);
+  registerMerchantCatalogRoutes(api, context);
+}

@@ -1,5 +1,6 @@
-import { SHOP_CATEGORIES } from '@milepost/rules/enums';
+import { SHOP_CATEGORIES, SHOP_STATUSES } from '@milepost/rules/enums';
 import { z } from 'zod';
+import { timestampSchema } from '../http/commonSchemas.js';
 
 /** What an offer row needs of its shop. */
 export const shopSummaryResponse = z.object({
@@ -29,4 +30,37 @@ export const cityShopsResponse = z.object({
 export const citiesResponse = z.object({
   items: z.array(z.object({ cityCode: z.string(), shopCount: z.int() })),
   nextCursor: z.null(),
+});
+
+/** A shop as its owner sees it. */
+export const merchantShopResponse = publicShopResponse.extend({
+  ownerId: z.string(),
+  licenceNo: z.string(),
+  licencePhotoKey: z.string(),
+  status: z.enum(SHOP_STATUSES),
+  rejectReason: z.string().nullable(),
+  version: z.int().describe('Increases with each edit and each decision'),
+  submittedAt: timestampSchema,
+  createdAt: timestampSchema,
+});
+
+export const adminShopResponse = merchantShopResponse.extend({
+  ownerPhone: z.string(),
+  licenceFlags: z.object({
+    hasInvalidCheckDigit: z.boolean(),
+    isDuplicate: z.boolean().describe('Another shop has the same licence number'),
+  }),
+});
+
+const shopDecisionResponse = z.object({
+  id: z.string(),
+  status: z.enum(['Approved', 'Rejected']),
+  reason: z.string().nullable(),
+  shopVersion: z.int(),
+  administratorUsername: z.string(),
+  decidedAt: timestampSchema,
+});
+
+export const adminShopDetailResponse = adminShopResponse.extend({
+  decisions: z.array(shopDecisionResponse).describe('Newest first'),
 });

@@ -1,0 +1,108 @@
+import { getChinaDate } from '@milepost/rules/chinaTime';
+import { filterOffersByKind } from '@milepost/rules/offerFilters';
+import { sql } from 'kysely';
+import { buildJsonRow } from '../database/jsonColumns.js';
+import { createNotFoundError } from '../http/ApiError.js';
+import { PUBLIC_SHOP_COLUMNS } from '../shops/publicShops.js';
+import { shopSummaryResponse } from '../shops/responses.js';
+import { isShopListedIn, isShopVisible } from '../shops/visibility.js';
+import {
+  buildCouponOffer,
+  buildProductOffer,
+  COUPON_OFFER_COLUMNS,
+  PRODUCT_OFFER_COLUMNS,
+} from './offerRows.js';
+import { couponResponse } from './responses.js';
+import { isCouponListed, isCouponVisible, isProductListed } from './visibility.js';
+
+const SHOP_SUMMARY_COLUMNS = Object.keys(shopSummaryResponse.shape);
+const COUPON_COLUMNS = Object.keys(couponResponse.shape);
+
+/** Builds a JSON array of `jsonRow` for the outer shop's rows in `table` that meet `condition`. */
+function aggregateShopItems(table, jsonRow, condition) {
+  return sql`(
+    select coalesce(json_agg(${jsonRow} order by published_at desc, id), '[]')
+    from ${sql.table(table)}
+    where shop_id = shops.id and ${condition}
+  )`;
+}
+
+function selectShopsWithOffers({ db, clock }) {
+  const today = getChinaDate(clock.now());
+  const productRow = buildJsonRow('products', PRODUCT_OFFER_COLUMNS);
+  const couponRow = buildJsonRow('coupons', COUPON_OFFER_COLUMNS);
+  return db
+    .selectFrom('shops')
+    .select(SHOP_SUMMARY_COLUMNS)
+    .select(aggregateShopItems('products', productRow, isProductListed()).as('products'))
+    .select(aggregateShopItems('coupons', couponRow, isCouponListed(today)).as('coupons'))
+    .orderBy('shops.id');
+}
+
+function buildOfferList(shops, kind) {
+  const offers = shops.flatMap(({ products, coupons }) => [
+    ...products.map(buildProductOffer),
+    ...coupons.map(buildCouponOffer),
+  ]);
+  // The sort is stable and the query's order is total, so every server builds identical bytes.
+  const items = filterOffersByKind(offers, kind)
+    .map((offer) => ({ offer, publishedAtMs: Date.parse(offer.publishedAt) }))
+    .sort((a, b) => b.publishedAtMs - a.publishedAtMs)
+    .map(({ offer }) => offer);
+  const shopIds = new Set(items.map((offer) => offer.shopId));
+  return { items, shops: shops.filter((shop) => shopIds.has(shop.id)), nextCursor: null };
+}
+
+export async function listCityOffers(context, cityCode, kind) {
+  const shops = await selectShopsWithOffers(context).where(isShopListedIn(cityCode)).execute();
+  return buildOfferList(shops, kind);
+}
+
+export async function listShopOffers(context, shopId) {
+  const shop = await selectShopsWithOffers(context)
+    .where('shops.id', '=', shopId)
+    .where(isShopVisible())
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return buildOfferList([shop]);
+}
+
+function selectItemWithShop(db, table, itemId) {
+  return db
+    .selectFrom(table)
+    .innerJoin('shops', 'shops.id', `${table}.shopId`)
+    .selectAll(table)
+    .select(buildJsonRow('shops', PUBLIC_SHOP_COLUMNS).as('shop'))
+    .where(`${table}.id`, '=', itemId)
+    .where(isShopVisible());
+}
+
+function countClaims(userId) {
+  return sql`(select count(*) from user_coupons where coupon_id = coupons.id and user_id = ${userId})`;
+}
+
+// Inside JSON, PostgreSQL formats a timestamp in its own time zone; the API always uses UTC.
+function parseTimestamps(coupon) {
+  return {
+    ...coupon,
+    publishedAt: new Date(coupon.publishedAt),
+    createdAt: new Date(coupon.createdAt),
+    updatedAt: new Date(coupon.updatedAt),
+  };
+}
+
+export async function getProductDetail({ db, clock }, userId, productId) {
+  const today = getChinaDate(clock.now());
+  const couponRow = buildJsonRow('coupons', COUPON_COLUMNS, { myClaimCount: countClaims(userId) });
+  const product = await selectItemWithShop(db, 'products', productId)
+    .select(aggregateShopItems('coupons', couponRow, isCouponListed(today)).as('coupons'))
+    .where(isProductListed())
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return { ...product, coupons: product.coupons.map(parseTimestamps) };
+}
+
+export function getCouponDetail({ db, clock }, userId, couponId) {
+  return selectItemWithShop(db, 'coupons', couponId)
+    .select(countClaims(userId).as('myClaimCount'))
+    .where(isCouponVisible(getChinaDate(clock.now())))
+    .executeTakeFirstOrThrow(createNotFoundError);
+}

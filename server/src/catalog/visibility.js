@@ -1,0 +1,17 @@
+// SQL conditions on the `products` and `coupons` tables. Customers see an item only if its shop
+// also meets `isShopVisible`. `today` is a China date.
+import { sql } from 'kysely';
+
+/** A sold-out product stays listed. */
+export function isProductListed() {
+  return sql`products.status = 'Published'`;
+}
+
+/** A coupon that has run out keeps its own page until it ends. */
+export function isCouponVisible(today) {
+  return sql`(coupons.status = 'Published' and coupons.valid_to >= ${today})`;
+}
+
+export function isCouponListed(today) {
+  return sql`(${isCouponVisible(today)} and coupons.claimed_qty < coupons.total_qty)`;
+}

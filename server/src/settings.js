@@ -1,6 +1,11 @@
 import dotenv from 'dotenv';
 import { z } from 'zod';
 
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be a comma-separated list of IP addresses or CIDR ranges',
+);
+
 const SETTING_SCHEMAS = {
   DATABASE_URL: z.string('is required: set it to the address of PostgreSQL'),
   SMS_MODULE: z.string('is required: set it to the path of the module that sends SMS codes'),
@@ -12,7 +17,11 @@ const SETTING_SCHEMAS = {
     .min(0)
     .max(65_535)
     .default(3000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxyAddressSchema))
+    .optional(),
 };
 
 /** Adds the variables of the working directory's .env file to `process.env`. */

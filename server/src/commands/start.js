@@ -34,6 +34,8 @@ async function startServer() {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
     if (err) server.log.error({ err }, 'Stopping after an uncaught error');
     else server.log.info(`Stopping on ${signal}`);
+    // close() ends only the connections that are idle now. This ends the rest after their response.
+    server.server.keepAliveTimeout = 1;
     await Promise.all([server.close(), stopMaintenance()]);
     await context.db.destroy();
   });

@@ -5,6 +5,7 @@ export class ValidationError extends Error {
   constructor(issues) {
     super('The request does not match its schema');
     this.name = 'ValidationError';
+    this.statusCode = 400;
     this.issues = issues;
   }
 }

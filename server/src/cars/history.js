@@ -4,6 +4,7 @@ import { assertBelowLimit } from '../database/assertBelowLimit.js';
 import { getOwnedRecord, runOwnerTransaction } from '../database/ownedRecords.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
 import { fetchPage } from '../http/pagination.js';
+import { findChangedFields } from '../http/patches.js';
 
 const ENTRY_LIMIT = { max: MAX_CAR_HISTORY_ENTRIES, errorCode: 'HISTORY_LIMIT_REACHED' };
 
@@ -80,10 +81,10 @@ export function updateHistoryEntry({ db, clock }, ids, fields) {
   return runCarTransaction(db, ids, async (transaction) => {
     const entry = await getEntry(transaction, ids);
     // An unchanged mileage keeps its time, so it cannot override a later update by the owner.
-    const changedFields = Object.entries(fields).filter(([name, value]) => value !== entry[name]);
+    const changedFields = findChangedFields(entry, fields);
     if (changedFields.length === 0) return entry;
 
-    const changes = Object.fromEntries(changedFields);
+    const changes = Object.fromEntries(changedFields.map((field) => [field, fields[field]]));
     if ('date' in changes) assertDateNotInFuture(changes.date, clock.now());
     if ('mileageKm' in changes) changes.mileageRecordedAt = clock.now();
 

@@ -27,3 +27,13 @@ export async function readLicencePhoto({ media }, actor, licencePhoto, size) {
   if (!jpegBuffer) throw createNotFoundError();
   return jpegBuffer;
 }
+
+/** Leaves the rows to maintenance, which also deletes any file that a failure here leaves behind. */
+export async function deleteLicenceFiles({ db, media }, ownerId) {
+  const photos = await db
+    .selectFrom('media')
+    .select(['key', 'purpose'])
+    .where((eb) => eb.and({ ownerId, purpose: 'licence' }))
+    .execute();
+  for (const photo of photos) await media.deletePhoto(photo);
+}

@@ -22,43 +22,37 @@ async function registerUploadRoute(api, { context }) {
   const uploadLimiter = createRateLimiter(context.db, UPLOAD_LIMIT);
   await api.register(multipart);
 
-  api.post(
-    '/media',
-    {
-      config: { access: 'authenticated' },
-      schema: {
-        summary: 'Upload a JPEG, PNG or WebP photo as the multipart field "file"',
-        tags,
-        querystring: z.object({ purpose: z.enum(['photo', 'licence']) }),
-        response: { 201: z.object({ key: z.string() }) },
-      },
+  api.post('/media', {
+    config: { access: 'authenticated' },
+    schema: {
+      summary: 'Upload a JPEG, PNG or WebP photo as the multipart field "file"',
+      tags,
+      querystring: z.object({ purpose: z.enum(['photo', 'licence']) }),
+      response: { 201: z.object({ key: z.string() }) },
     },
-    async (request, reply) => {
+    handler: async (request, reply) => {
       const ownerId = getMediaOwnerId(request.actor);
       await uploadLimiter.consumeAttempt(ownerId);
       const fileBuffer = await readUploadedFile(request);
       const upload = { ownerId, purpose: request.query.purpose, fileBuffer };
       return reply.status(201).send(await savePhoto(context, upload));
     },
-  );
+  });
 }
 
 export function registerMediaRoutes(api, context) {
   api.register(registerUploadRoute, { context });
 
-  api.get(
-    '/media/:key',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Get a photo as JPEG',
-        description: 'A licence photo needs the token of its owner or of an administrator.',
-        tags,
-        params: z.object({ key: mediaKeySchema }),
-        querystring: z.object({ size: z.enum(PHOTO_SIZES).default('full') }),
-      },
+  api.get('/media/:key', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Get a photo as JPEG',
+      description: 'A licence photo needs the token of its owner or of an administrator.',
+      tags,
+      params: z.object({ key: mediaKeySchema }),
+      querystring: z.object({ size: z.enum(PHOTO_SIZES).default('full') }),
     },
-    async (request, reply) => {
+    handler: async (request, reply) => {
       const { key } = request.params;
       const { size } = request.query;
       const publicJpeg = await context.media.readPhoto({ key, purpose: 'photo' }, size);
@@ -69,5 +63,5 @@ export function registerMediaRoutes(api, context) {
       const licenceJpeg = await readLicencePhoto(context, actor, licencePhoto, size);
       return sendJpeg(reply, licenceJpeg, LICENCE_CACHE_CONTROL);
     },
-  );
+  });
 }

@@ -135,15 +135,23 @@ export function createAddress(customer, overrides) {
   return expectSuccess(customer.api.post('/addresses', address));
 }
 
-/** Orders `product` at its list price. With a coupon, `overrides` must set `expectedTotalCents`. */
-export function placeOrder(customer, product, { qty = 1, ...overrides } = {}) {
+/** Returns the response to an order at list price. A coupon needs `expectedTotalCents` too. */
+export function requestOrder(
+  customer,
+  product,
+  { qty = 1, idempotencyKey = randomUUID(), ...overrides } = {},
+) {
   const order = {
     productId: product.id,
     qty,
     expectedTotalCents: product.priceCents * qty,
     ...overrides,
   };
-  return expectSuccess(customer.api.post('/orders', order, { 'idempotency-key': randomUUID() }));
+  return customer.api.post('/orders', order, { 'idempotency-key': idempotencyKey });
+}
+
+export function placeOrder(customer, product, overrides) {
+  return expectSuccess(requestOrder(customer, product, overrides));
 }
 
 export function acceptOrder(merchant, order) {

@@ -1,6 +1,7 @@
 import { getChinaDate } from '@milepost/rules/chinaTime';
 import { lockUser } from '../database/lockUser.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
+import { isShopVisible } from '../shops/visibility.js';
 import { selectUserCoupons } from './userCoupons.js';
 
 function lockCoupon(transaction, couponId, userId) {
@@ -12,7 +13,7 @@ function lockCoupon(transaction, couponId, userId) {
     .selectFrom('coupons')
     .innerJoin('shops', 'shops.id', 'shopId')
     .selectAll('coupons')
-    .select(['shops.status as shopStatus', userClaimCount.as('userClaimCount')])
+    .select([isShopVisible().as('isShopVisible'), userClaimCount.as('userClaimCount')])
     .where('coupons.id', '=', couponId)
     .where('coupons.status', '<>', 'Draft')
     .forNoKeyUpdate('coupons')
@@ -20,7 +21,7 @@ function lockCoupon(transaction, couponId, userId) {
 }
 
 function assertClaimable(coupon, today) {
-  if (coupon.status !== 'Published' || coupon.shopStatus !== 'Approved') {
+  if (coupon.status !== 'Published' || !coupon.isShopVisible) {
     throw new ApiError('COUPON_UNAVAILABLE');
   }
   if (today > coupon.validTo) throw new ApiError('COUPON_EXPIRED');

@@ -2,21 +2,22 @@ import { calculateMailingFeeCents, listPickupSlots } from '@milepost/rules/maili
 import { calculateOrderPrice } from '@milepost/rules/pricing';
 import { findDistrict } from '@milepost/rules/regions';
 import { sql } from 'kysely';
+import { isProductListed } from '../catalog/visibility.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
 import { readAddressSnapshot, SHOP_SELECTIONS } from './snapshots.js';
 
 async function readShopColumns(db, shopId, sender) {
-  const { shopOwnerId, shopStatus, shop, cityCode, acceptsParcels } = await db
+  const { shopOwnerId, isShopVisible, shop, cityCode, acceptsParcels } = await db
     .selectFrom('shops')
     .select([...SHOP_SELECTIONS, 'cityCode'])
     .select(
-      sql`exists (select from products where shop_id = shops.id and kind = 'mailing' and status = 'Published')`.as(
-        'acceptsParcels',
-      ),
+      sql`exists (
+        select from products where shop_id = shops.id and kind = 'mailing' and ${isProductListed()}
+      )`.as('acceptsParcels'),
     )
     .where('id', '=', shopId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  if (shopStatus !== 'Approved' || !acceptsParcels) {
+  if (!isShopVisible || !acceptsParcels) {
     throw new ApiError('MAILING_SHOP_UNAVAILABLE', { field: 'shopId' });
   }
   if (cityCode !== findDistrict(sender.regionCode).city.code) {

@@ -15,7 +15,7 @@ async function readOrderableProduct(db, { productId, qty }) {
     .where('products.id', '=', productId)
     .where('products.status', '<>', 'Draft')
     .executeTakeFirstOrThrow(createNotFoundError);
-  if (product.status !== 'Published' || product.shopStatus !== 'Approved') {
+  if (product.status !== 'Published' || !product.isShopVisible) {
     throw new ApiError('PRODUCT_UNAVAILABLE');
   }
   if (product.stock < qty) {

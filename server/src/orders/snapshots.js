@@ -1,14 +1,13 @@
 // An order keeps its own copy of these records, which later edits and deletions leave unchanged.
-import { sql } from 'kysely';
+import { buildJsonRow } from '../database/jsonColumns.js';
 import { ApiError } from '../http/ApiError.js';
+import { isShopVisible } from '../shops/visibility.js';
 
 /** What a draft selects from `shops`. `shop` is the snapshot. */
 export const SHOP_SELECTIONS = [
   'shops.ownerId as shopOwnerId',
-  'shops.status as shopStatus',
-  sql`json_build_object(
-    'name', shops.name, 'address', shops.address, 'hours', shops.hours, 'phone', shops.phone
-  )`.as('shop'),
+  isShopVisible().as('isShopVisible'),
+  buildJsonRow('shops', ['name', 'address', 'hours', 'phone']).as('shop'),
 ];
 
 export function readCarSnapshot(db, { userId, carId }) {

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { lockUser } from '../database/lockUser.js';
-import { ApiError, createNotFoundError } from '../http/ApiError.js';
+import { ApiError } from '../http/ApiError.js';
 import { fetchPage } from '../http/pagination.js';
 import { getCustomerOrder } from '../orders/customerOrders.js';
+import { getPublicShop } from '../shops/publicShops.js';
 
 function selectReviews(db) {
   return db
@@ -47,10 +48,6 @@ export function listShopReviews({ db }, shopId, { stars, ...page }) {
 
 /** Lists reviews for a customer, to whom only an Approved shop is visible. */
 export async function listPublicShopReviews(context, shopId, filters) {
-  await context.db
-    .selectFrom('shops')
-    .select('id')
-    .where((eb) => eb.and({ id: shopId, status: 'Approved' }))
-    .executeTakeFirstOrThrow(createNotFoundError);
+  await getPublicShop(context, shopId);
   return listShopReviews(context, shopId, filters);
 }

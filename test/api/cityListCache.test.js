@@ -39,9 +39,9 @@ async function getRevalidationStatus(server, etag) {
   return statusCode;
 }
 
-function createListReader(buildJson) {
+function createListReader(buildList) {
   const cache = createCityListCache(testServer);
-  return () => cache.getBody({ listName: 'offers', cityCode: SHENZHEN_CODE, buildJson });
+  return () => cache.getBody({ listName: 'offers', cityCode: SHENZHEN_CODE, buildList });
 }
 
 test('an unchanged list answers 304 on any server', async () => {
@@ -75,8 +75,8 @@ test('ordinary orders, claims, reviews and drafts do not rebuild a list', async 
   const product = await publishProduct(merchant);
   const coupon = await publishCoupon(merchant);
   testServer.clock.setTime(Date.now());
-  const buildJson = t.mock.fn(() => '{}');
-  const readList = createListReader(buildJson);
+  const buildList = t.mock.fn(() => ({ items: [] }));
+  const readList = createListReader(buildList);
   await readList();
 
   await claimCoupon(customer, coupon);
@@ -86,20 +86,20 @@ test('ordinary orders, claims, reviews and drafts do not rebuild a list', async 
   await expectSuccess(merchant.api.post('/merchant/products', product));
   await readList();
 
-  assert.equal(buildJson.mock.callCount(), 1);
+  assert.equal(buildList.mock.callCount(), 1);
 });
 
 test('concurrent misses share one build', async (t) => {
   testServer.clock.setTime(Date.now());
-  const buildJson = t.mock.fn(() => '{}');
-  await Promise.all(Array.from({ length: 10 }, createListReader(buildJson)));
-  assert.equal(buildJson.mock.callCount(), 1);
+  const buildList = t.mock.fn(() => ({ items: [] }));
+  await Promise.all(Array.from({ length: 10 }, createListReader(buildList)));
+  assert.equal(buildList.mock.callCount(), 1);
 });
 
 test('a failed build is not cached', async (t) => {
-  const buildJson = t.mock.fn(() => '{}');
-  buildJson.mock.mockImplementationOnce(() => Promise.reject(new Error('Connection terminated')));
-  const readList = createListReader(buildJson);
+  const buildList = t.mock.fn(() => ({ items: [] }));
+  buildList.mock.mockImplementationOnce(() => Promise.reject(new Error('Connection terminated')));
+  const readList = createListReader(buildList);
   await assert.rejects(readList, /Connection terminated/);
   assert.ok((await readList()).contentHash);
 });

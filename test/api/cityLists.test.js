@@ -1,6 +1,8 @@
 // Each test reads a list before it changes it, so a missed invalidation returns the cached copy.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { offerListResponse } from '@milepost/server/catalog/responses';
+import { cityShopsResponse } from '@milepost/server/shops/responses';
 import { expectError, expectSuccess } from '../support/apiClient.js';
 import {
   claimCoupon,
@@ -60,6 +62,18 @@ test('/cities counts approved shops, most first', async (t) => {
     { cityCode: BEIJING.cityCode, shopCount: 1 },
   ]);
 });
+
+for (const [path, responseSchema] of [
+  ['/shops', cityShopsResponse],
+  ['/offers', offerListResponse],
+]) {
+  test(`${path} holds exactly the fields of its response schema`, async () => {
+    await publishProduct(merchant);
+    await publishCoupon(merchant);
+    const list = await expectSuccess(testServer.api.get(`${path}?city=${SHENZHEN_CODE}`));
+    assert.deepEqual(list, responseSchema.parse(list));
+  });
+}
 
 test('a shop just across the city border is listed', async () => {
   const { shop } = await registerApprovedMerchant(testServer, DONGGUAN_NEAR_SHENZHEN);

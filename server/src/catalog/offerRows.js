@@ -18,17 +18,15 @@ export const COUPON_OFFER_COLUMNS = [
   'validTo',
 ];
 
-/** Converts a row with PRODUCT_OFFER_COLUMNS to the input of `offerResponse`. */
-export function buildProductOffer({ imageKeys, stock, ...product }) {
-  return {
-    ...product,
-    offerType: 'product',
-    imageKey: imageKeys[0] ?? null,
-    lowStock: stock <= LOW_STOCK_THRESHOLD ? stock : null,
-  };
+/** Converts a row with PRODUCT_OFFER_COLUMNS to exactly the fields of `offerResponse`. */
+export function buildProductOffer({ id, shopId, title, kind, priceCents, imageKeys, stock }) {
+  const imageKey = imageKeys[0] ?? null;
+  const lowStock = stock <= LOW_STOCK_THRESHOLD ? stock : null;
+  return { offerType: 'product', id, shopId, title, kind, priceCents, imageKey, lowStock };
 }
 
-/** Converts a row with COUPON_OFFER_COLUMNS to the input of `offerResponse`. */
+/** Converts a row with COUPON_OFFER_COLUMNS to exactly the fields of `offerResponse`. */
 export function buildCouponOffer(coupon) {
-  return { ...coupon, offerType: 'coupon' };
+  const { id, shopId, title, type, value, minSpendCents, validFrom, validTo } = coupon;
+  return { offerType: 'coupon', id, shopId, title, type, value, minSpendCents, validFrom, validTo };
 }

@@ -33,37 +33,45 @@ function selectShopsWithOffers({ db, clock }) {
   const couponRow = buildJsonRow('coupons', COUPON_OFFER_COLUMNS);
   return db
     .selectFrom('shops')
-    .select(SHOP_SUMMARY_COLUMNS)
+    .select(buildJsonRow('shops', SHOP_SUMMARY_COLUMNS).as('shop'))
     .select(aggregateShopItems('products', productRow, isProductListed()).as('products'))
     .select(aggregateShopItems('coupons', couponRow, isCouponListed(today)).as('coupons'))
     .orderBy('shops.id');
 }
 
-function buildOfferList(shops, kind) {
-  const offers = shops.flatMap(({ products, coupons }) => [
-    ...products.map(buildProductOffer),
-    ...coupons.map(buildCouponOffer),
-  ]);
+function attachPublicationTime(rows, buildOffer) {
+  return rows.map((row) => ({
+    offer: buildOffer(row),
+    publishedAtMs: Date.parse(row.publishedAt),
+  }));
+}
+
+function buildOfferList(shopRows, kind) {
   // The sort is stable and the query's order is total, so every server builds identical bytes.
-  const items = filterOffersByKind(offers, kind)
-    .map((offer) => ({ offer, publishedAtMs: Date.parse(offer.publishedAt) }))
+  const offers = shopRows
+    .flatMap(({ products, coupons }) => [
+      ...attachPublicationTime(products, buildProductOffer),
+      ...attachPublicationTime(coupons, buildCouponOffer),
+    ])
     .sort((a, b) => b.publishedAtMs - a.publishedAtMs)
     .map(({ offer }) => offer);
+  const items = filterOffersByKind(offers, kind);
   const shopIds = new Set(items.map((offer) => offer.shopId));
-  return { items, shops: shops.filter((shop) => shopIds.has(shop.id)), nextCursor: null };
+  const shops = shopRows.map(({ shop }) => shop).filter((shop) => shopIds.has(shop.id));
+  return { items, shops, nextCursor: null };
 }
 
 export async function listCityOffers(context, cityCode, kind) {
-  const shops = await selectShopsWithOffers(context).where(isShopListedIn(cityCode)).execute();
-  return buildOfferList(shops, kind);
+  const shopRows = await selectShopsWithOffers(context).where(isShopListedIn(cityCode)).execute();
+  return buildOfferList(shopRows, kind);
 }
 
 export async function listShopOffers(context, shopId) {
-  const shop = await selectShopsWithOffers(context)
+  const shopRow = await selectShopsWithOffers(context)
     .where('shops.id', '=', shopId)
     .where(isShopVisible())
     .executeTakeFirstOrThrow(createNotFoundError);
-  return buildOfferList([shop]);
+  return buildOfferList([shopRow]);
 }
 
 function selectItemWithShop(db, table, itemId) {

@@ -29,17 +29,17 @@ export function createCityListCache({ db, clock }) {
     perf: { now: () => clock.now().getTime() },
     // An entry evicted while it is being built must still answer the requests that wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _staleBody, { context: buildJson }) =>
-      compressBody(await buildJson()),
+    fetchMethod: async (_key, _staleBody, { context: buildList }) =>
+      compressBody(await buildList()),
   });
 
   return {
-    /** Returns the list's compressed body. Concurrent misses share one call of `buildJson`. */
-    async getBody({ listName, cityCode, buildJson }) {
+    /** Returns the list's compressed body. Concurrent misses share one call of `buildList`. */
+    async getBody({ listName, cityCode, buildList }) {
       // The version is read before the rows, so an entry is never older than its key.
       const version = await getListVersion(db, cityCode);
       const key = [listName, cityCode, version, getChinaDate(clock.now())].join('|');
-      return cache.fetch(key, { context: buildJson });
+      return cache.fetch(key, { context: buildList });
     },
   };
 }

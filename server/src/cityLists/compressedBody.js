@@ -10,9 +10,12 @@ const ENCODINGS = ['br', 'gzip'];
 // The default quality, 11, takes seconds on a large city.
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } };
 
-/** Returns `{ contentHash, br, gzip }` for the string `json`. */
-export async function compressBody(json) {
-  const content = Buffer.from(json);
+/**
+ * Returns `{ contentHash, br, gzip }` for `list`, which must hold only public fields: it bypasses the
+ * response serializer, which is much slower than JSON.stringify on a large city.
+ */
+export async function compressBody(list) {
+  const content = Buffer.from(JSON.stringify(list));
   const [br, gzip] = await Promise.all([
     compressBrotli(content, BROTLI_OPTIONS),
     compressGzip(content),

@@ -4,7 +4,6 @@ import { defineOptional } from '@milepost/rules/fields/optional';
 import { z } from 'zod';
 import { listCityOffers } from '../catalog/publicOffers.js';
 import { offerListResponse } from '../catalog/responses.js';
-import { compileSerializer } from '../http/schemaCompilers.js';
 import { listCityShops } from '../shops/publicShops.js';
 import { cityShopsResponse } from '../shops/responses.js';
 import { createCityListCache } from './cityListCache.js';
@@ -14,9 +13,6 @@ import { sendCompressedBody } from './compressedBody.js';
 const config = { access: 'public' };
 const cityQuerySchema = z.object({ city: cityCodeSchema });
 const notModifiedSchema = z.null().describe('The list still has the ETag sent in If-None-Match');
-
-const serializeShops = compileSerializer({ schema: cityShopsResponse });
-const serializeOffers = compileSerializer({ schema: offerListResponse });
 
 export function registerCityListRoutes(api, context) {
   const cache = createCityListCache(context);
@@ -34,7 +30,7 @@ export function registerCityListRoutes(api, context) {
       const body = await cache.getBody({
         listName: 'shops',
         cityCode,
-        buildJson: async () => serializeShops(await listCityShops(context, cityCode)),
+        buildList: () => listCityShops(context, cityCode),
       });
       return sendCompressedBody(request, reply, body);
     },
@@ -53,7 +49,7 @@ export function registerCityListRoutes(api, context) {
       const body = await cache.getBody({
         listName: `offers:${kind ?? 'all'}`,
         cityCode,
-        buildJson: async () => serializeOffers(await listCityOffers(context, cityCode, kind)),
+        buildList: () => listCityOffers(context, cityCode, kind),
       });
       return sendCompressedBody(request, reply, body);
     },

@@ -20,7 +20,8 @@ export function parseScaledInteger(text, fractionDigits) {
     return { errorCode: fractionDigits === 0 ? 'NUMBER_NOT_INTEGER' : 'NUMBER_TOO_PRECISE' };
   }
   const scaledFraction = fractionPart.slice(0, fractionDigits).padEnd(fractionDigits, '0');
-  return { value: Number(`${sign}0${integerPart.replace(/\D/g, '')}${scaledFraction}`) };
+  const magnitude = Number(`${integerPart.replace(/\D/g, '')}${scaledFraction}`);
+  return { value: sign && magnitude > 0 ? -magnitude : magnitude };
 }
 
 /** Formats an integer with thousands separators: 68400 becomes "68,400". */

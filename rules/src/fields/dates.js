@@ -4,7 +4,8 @@ import { reportIssue } from '../issues.js';
 import { normalizeInput } from '../text.js';
 
 // Only year-first forms are accepted: 01/02/2027 is ambiguous.
-const SEPARATED_DATE_PATTERN = /^((?:19|20)\d{2})[-/.年 ]+(\d{1,2})[-/.月 ]+(\d{1,2}) ?[日号]?$/;
+const SEPARATED_DATE_PATTERN =
+  /^((?:19|20)\d{2})[-–—/.。年 ]+(\d{1,2})[-–—/.。月 ]+(\d{1,2}) ?[日号]?$/;
 const COMPACT_DATE_PATTERN = /^((?:19|20)\d{2})(\d{2})(\d{2})$/;
 
 /** Parses 2027-01-31, 2027/1/31, 2027年1月31日 or 20270131 to YYYY-MM-DD. */
@@ -24,7 +25,7 @@ export const dateSchema = z
   })
   .describe('A China date, YYYY-MM-DD');
 
-const MONTH_PATTERN = /^((?:19|20)\d{2})[-/.年 ]*(0?[1-9]|1[0-2]) ?月?$/;
+const MONTH_PATTERN = /^((?:19|20)\d{2})[-–—/.。年 ]*(0?[1-9]|1[0-2]) ?月?$/;
 
 /** Parses 2019-08, 2019/8, 2019年8月 or 201908 to YYYY-MM. */
 export const monthSchema = z

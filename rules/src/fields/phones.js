@@ -3,10 +3,10 @@ import { reportIssue } from '../issues.js';
 import { normalizeIdentifier } from '../text.js';
 
 const MOBILE_PATTERN = /^1[3-9]\d{9}$/;
-const LANDLINE_PATTERN = /^0(?:10|2\d|[3-9]\d{2})\d{7,8}$/;
+const LANDLINE_PATTERN = /^0(?:10|2\d|[3-9](?!00)\d{2})\d{7,8}$/;
 const SERVICE_NUMBER_PATTERN = /^(?:[48]00\d{7}|1[0-2]\d{3}|1010\d{4}|9[56]\d{3,4})$/;
-// A bare "86" is a country code only before a complete mobile number.
-const COUNTRY_CODE_PATTERN = /^(?:\+86|0086|86(?=1\d{10}$))/;
+// A bare "86" is a country code only before a complete number: a local one can start with 86.
+const COUNTRY_CODE_PATTERN = /^(?:\+86|0086|86(?=\d{10,12}$))/;
 
 /** Normalizes `input` to the digits dialled inside mainland China. */
 export function normalizePhone(input) {

@@ -17,10 +17,9 @@ function selectAccountOrders(transaction, { userId, shopId }) {
     .where((eb) => eb.or([eb('userId', '=', userId), eb('shopId', '=', shopId)]));
 }
 
-async function releaseAbandonedOrders(transaction, actor, { cutoffTime, now }) {
+async function releaseAbandonedOrders(transaction, actor, now) {
   const orders = await selectAccountOrders(transaction, actor)
     .where('status', '=', 'Pending')
-    .where('createdAt', '<=', cutoffTime)
     .orderBy('productId')
     .orderBy('id')
     .forNoKeyUpdate()
@@ -55,10 +54,9 @@ export async function deleteAccount(context, actor, { password, ipAddress }) {
   const cutoffTime = getTimeBefore(clock, ABANDONED_ORDER_AGE_MS);
 
   await db.transaction().execute(async (transaction) => {
-    // Products are locked before the user, as in order placement, to avoid a deadlock.
-    await releaseAbandonedOrders(transaction, actor, { cutoffTime, now });
     await lockUserExclusively(transaction, actor.userId);
     await assertNoRecentOpenOrder(transaction, actor, cutoffTime);
+    await releaseAbandonedOrders(transaction, actor, now);
 
     await eraseCustomerRecords(transaction, actor.userId);
     await eraseShop(transaction, actor.userId, now);

@@ -1,9 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '@milepost/rules/chinaTime';
 import { getTimeAfter } from '../clock.js';
 import { ApiError } from '../http/ApiError.js';
 import { createRateLimiter } from '../http/rateLimiter.js';
-import { hashToken } from '../http/tokens.js';
+import { generateSixDigitCode, hashToken } from '../http/tokens.js';
 
 const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 const RESEND_INTERVAL_MS = MINUTE_MS;
@@ -66,7 +65,7 @@ export async function sendSmsCode(context, { phone, purpose, ipAddress }) {
   await createRateLimiter(db, IP_ADDRESS_LIMIT).consumeAttempt(ipAddress);
   await startResendInterval(context, { phone, purpose });
 
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = generateSixDigitCode();
   try {
     await phoneLimiter.consumeAttempt(hashToken(phone));
     await sendWithTimeout(sms, { phone, code, purpose }).catch(async (cause) => {

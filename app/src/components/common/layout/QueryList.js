@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../../constants/theme';
+import { useRefreshControl } from '../../../hooks/common/useRefreshControl';
+import { LoadingState } from '../feedback/LoadingState';
+import { QueryBoundary } from '../feedback/QueryBoundary';
+
+// Anchoring would keep a row that arrives at the top of the list out of view.
+const SCROLL_ANCHORING = { disabled: true };
+
+function getItemId(item) {
+  return item.id;
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/**
+ * A recycling list of `query.data.items`, or of `items` derived from them, with loading, error and
+ * empty states, pull to refresh and paging. Other props go to FlashList. Rows are recycled, so a row
+ * must not keep state of its own.
+ */
+export function QueryList({ query, items, emptyState, ...listProps }) {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(query);
+
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Fetching a page would cancel a refetch in progress and leave the loaded pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage();
+  }
+
+  return (
+    <QueryBoundary query={query}>
+      {(data) => (
+        <FlashList
+          data={items ?? data.items}
+          keyExtractor={getItemId}
+          ItemSeparatorComponent={RowSeparator}
+          ListEmptyComponent={emptyState}
+          ListHeaderComponentStyle={styles.header}
+          ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+          onEndReached={loadNextPage}
+          refreshControl={refreshControl}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
+          {...listProps}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  header: { paddingBottom: SPACING.md },
+  separator: { height: SPACING.md },
+});

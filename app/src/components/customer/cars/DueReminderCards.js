@@ -1,0 +1,4 @@
+// PLACEHOLDER {}: for Home.
+export function DueReminderCards() {
+  return null;
+}

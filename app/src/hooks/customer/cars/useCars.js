@@ -1,0 +1,4 @@
+// PLACEHOLDER () => query whose data.items are all of the account's cars.
+export function useCars() {
+  return { data: { items: [] } };
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER () => number, for Me.
+export function useUnreadNewsCount() {
+  return 0;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the count on the Orders tab. The tab navigator stays mounted, so it polls on every screen.
+export function usePendingOrderCount() {
+  return 0;
+}

@@ -1,0 +1,7 @@
+import { Header } from '../../components/common/layout/Header';
+import { Screen } from '../../components/common/layout/Screen';
+
+// PLACEHOLDER
+export function AddRoleScreen() {
+  return <Screen header={<Header title="AddRole" />} />;
+}

@@ -1,0 +1,4 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// PLACEHOLDER
+export const citySlice = createSlice({ name: 'city', initialState: {}, reducers: {} });

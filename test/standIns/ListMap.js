@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ListMap() {
+  return null;
+}

@@ -1,4 +1,81 @@
-// PLACEHOLDER { order, subtitle, amountLabel, isUnseen, onPress, actions, children }: the ticket card of an order list. Both editions use it.
-export function OrderCard() {
-  return null;
+import { formatCents } from '@milepost/rules/money';
+import { findDistrict } from '@milepost/rules/regions';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../constants/theme';
+import { useLanguage } from '../../../context/LanguageContext';
+import { formatTimestamp } from '../../../utils/formatDates';
+import { formatOrderTitle, joinDetails } from '../../../utils/formatValues';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { Badge } from '../display/Badge';
+import { OrderStatusBadge } from '../display/OrderStatusBadge';
+import { PlateBadge } from '../display/PlateBadge';
+import { Card } from '../layout/Card';
+import { DashedDivider } from '../layout/DashedDivider';
+import { Row } from '../layout/Row';
+import { TextColumn } from '../layout/TextColumn';
+import { OrderThumbnail } from './OrderThumbnail';
+
+function formatRoute({ sender, recipient }, language) {
+  return [sender, recipient]
+    .map(({ regionCode }) => findDistrict(regionCode).city[language])
+    .join(' → ');
 }
+
+/** The ticket card of an order list. `children` go above the dashed line, `actions` below it. */
+export function OrderCard({ order, subtitle, amountLabel, isUnseen, onPress, actions, children }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const title = formatOrderTitle(order);
+  const route = order.mailing?.sender && formatRoute(order.mailing, language);
+
+  return (
+    <Card testID="order-card">
+      <Touchable onPress={() => onPress()} style={styles.link}>
+        <Row>
+          <OrderThumbnail order={order} />
+          <Row canWrap gap="sm" style={styles.heading}>
+            <TextColumn style={styles.titles}>
+              <AppText variant="subheading" numberOfLines={3}>
+                {order.qty > 1 ? `${title} × ${order.qty}` : title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="caption" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </TextColumn>
+            <OrderStatusBadge status={order.status} />
+          </Row>
+        </Row>
+        <Row canWrap gap="sm">
+          {order.car && <PlateBadge plate={order.car.plate} />}
+          <AppText variant="caption">
+            {joinDetails(route, formatTimestamp(order.createdAt))}
+          </AppText>
+          {isUnseen && <Badge icon="notifications" label={t('orders.updated')} />}
+        </Row>
+      </Touchable>
+      {children}
+      <DashedDivider />
+      <Row canWrap>
+        <View accessible>
+          <AppText variant="label">{amountLabel ?? t('orders.summary.total')}</AppText>
+          <AppText variant="price">{formatCents(order.totalCents)}</AppText>
+        </View>
+        <Row canWrap gap="sm" style={styles.actions}>
+          {actions}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { gap: SPACING.md },
+  heading: { flex: 1 },
+  // Below this width the status wraps under the title.
+  titles: { flexBasis: 116 },
+  actions: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { MINUTE_MS } from '@milepost/rules/chinaTime';
 import { createCityListCache } from '@milepost/server/cityLists/cityListCache';
 import { createServer } from '@milepost/server/createServer';
@@ -87,6 +88,14 @@ test('ordinary orders, claims, reviews and drafts do not rebuild a list', async 
   await readList();
 
   assert.equal(buildList.mock.callCount(), 1);
+});
+
+test('a list of many chunks decompresses to its JSON', async () => {
+  const items = Array.from({ length: 5001 }, (_, index) => ({ title: `精致洗车 "${index}" 🚗` }));
+  const list = { items, nextCursor: null };
+  const { br, gzip } = await createListReader(() => list)();
+  assert.equal(brotliDecompressSync(br).toString(), JSON.stringify(list));
+  assert.equal(gunzipSync(gzip).toString(), JSON.stringify(list));
 });
 
 test('concurrent misses share one build', async (t) => {

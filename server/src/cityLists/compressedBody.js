@@ -1,26 +1,39 @@
-import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { buffer as readToBuffer } from 'node:stream/consumers';
 import zlib from 'node:zlib';
 import Negotiator from 'negotiator';
 
-const compressBrotli = promisify(zlib.brotliCompress);
-const compressGzip = promisify(zlib.gzip);
-
 const ENCODINGS = ['br', 'gzip'];
-// The default quality, 11, takes seconds on a large city.
-const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } };
+const ITEMS_PER_CHUNK = 200;
+// Brotli's default quality and window cost too much time and memory on a large city.
+const BROTLI_PARAMS = {
+  [zlib.constants.BROTLI_PARAM_QUALITY]: 5,
+  [zlib.constants.BROTLI_PARAM_LGWIN]: 18,
+};
+
+/** Yields the JSON of a list in chunks, so that a large city is never in memory as one string. */
+function* serializeList({ items, ...otherFields }) {
+  yield '{"items":[';
+  for (let index = 0; index < items.length; index += ITEMS_PER_CHUNK) {
+    const elements = JSON.stringify(items.slice(index, index + ITEMS_PER_CHUNK)).slice(1, -1);
+    yield index === 0 ? elements : `,${elements}`;
+  }
+  yield `],${JSON.stringify(otherFields).slice(1)}`;
+}
 
 /**
- * Returns `{ contentHash, br, gzip }` for `list`, which must hold only public fields: it bypasses the
- * response serializer, which is much slower than JSON.stringify on a large city.
+ * Returns `{ contentHash, br, gzip }` for `list`, which is `{ items, nextCursor, … }`. It must hold
+ * only public fields, because it bypasses the response serializer.
  */
 export async function compressBody(list) {
-  const content = Buffer.from(JSON.stringify(list));
-  const [br, gzip] = await Promise.all([
-    compressBrotli(content, BROTLI_OPTIONS),
-    compressGzip(content),
+  const json = Readable.from(serializeList(list), { objectMode: false });
+  const [digest, br, gzip] = await Promise.all([
+    readToBuffer(json.pipe(createHash('sha256'))),
+    readToBuffer(json.pipe(zlib.createBrotliCompress({ params: BROTLI_PARAMS }))),
+    readToBuffer(json.pipe(zlib.createGzip())),
   ]);
-  return { contentHash: hash('sha256', content, 'base64url'), br, gzip };
+  return { contentHash: digest.toString('base64url'), br, gzip };
 }
 
 /** Sends `body`, from `compressBody`, or 304 when the client already has that content. */

@@ -45,3 +45,8 @@ export function parseCoordinates(text) {
   const position = { lat: Math.min(...angles), lng: Math.max(...angles) };
   return isWithinChinaBounds(position) ? position : null;
 }
+
+/** Formats a position to about one metre: "22.54000, 113.95000". */
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

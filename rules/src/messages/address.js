@@ -3,6 +3,10 @@ export const addressMessages = {
     en: 'A pin needs both a latitude and a longitude',
     zh: '经度和纬度需同时填写',
   },
+  COORDINATES_INVALID: {
+    en: 'Enter a latitude and longitude in China, such as 22.54, 113.95',
+    zh: '请输入中国境内的经纬度，例如 113.95, 22.54',
+  },
   ADDRESS_LIMIT_REACHED: {
     status: 409,
     en: 'You can save up to {max} addresses. Delete one first',

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { usePagedQuery } from '../../../hooks/common/usePagedQuery';
+import { EmptyState } from '../feedback/EmptyState';
+import { Card } from '../layout/Card';
+import { QueryList } from '../layout/QueryList';
+import { ReviewItem } from './ReviewItem';
+
+function renderReview({ item }) {
+  return (
+    <Card>
+      <ReviewItem review={item} />
+    </Card>
+  );
+}
+
+/** The paged reviews at `path`. A null `stars` lists all of them. */
+export function ReviewList({ path, stars = null, ListHeaderComponent }) {
+  const { t } = useTranslation();
+  const query = usePagedQuery(path, { params: { stars } });
+  return (
+    <QueryList
+      query={query}
+      renderItem={renderReview}
+      ListHeaderComponent={ListHeaderComponent}
+      emptyState={
+        <EmptyState
+          icon="star-outline"
+          title={stars ? t('reviews.emptyFilterTitle', { stars }) : t('common.rating.none')}
+          message={stars ? t('reviews.emptyFilterMessage') : t('reviews.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,4 +1,48 @@
-// PLACEHOLDER { coupon }: a shop's coupon (with myClaimCount) as a dashed tinted ticket with a Claim button that claims in place.
-export function CouponTicket() {
-  return null;
+import { canClaimCoupon } from '@milepost/rules/orderQuote';
+import { formatInteger } from '@milepost/rules/numbers';
+import { useTranslation } from 'react-i18next';
+import { useClaimCoupon } from '../../../hooks/customer/coupons/useClaimCoupon';
+import { useUnusedCoupons } from '../../../hooks/customer/coupons/useUnusedCoupons';
+import { formatCouponValidity } from '../../../utils/formatCouponValidity';
+import { joinDetails } from '../../../utils/formatValues';
+import { showToast } from '../../../utils/toasts';
+import { Button } from '../../common/controls/Button';
+import { Badge } from '../../common/display/Badge';
+import { TicketFrame } from './TicketFrame';
+
+/** A shop's coupon, with `myClaimCount`, that is claimed in place. */
+export function CouponTicket({ coupon }) {
+  const { t } = useTranslation();
+  const claim = useClaimCoupon();
+  const heldCoupons = useUnusedCoupons({ shopId: coupon.shopId }).data?.items;
+  const remainingQty = formatInteger(coupon.totalQty - coupon.claimedQty);
+
+  function renderAction() {
+    const isHeld = heldCoupons?.some((userCoupon) => userCoupon.couponId === coupon.id);
+    if (canClaimCoupon(coupon) && !(isHeld && coupon.perUserLimit === 1)) {
+      return (
+        <Button
+          isCompact
+          requiresNetwork
+          title={isHeld ? t('coupons.claimAgain') : t('coupons.claim')}
+          isLoading={claim.isPending}
+          onPress={() =>
+            claim.mutate(coupon.id, { onSuccess: () => showToast(t('coupons.claimSaved')) })
+          }
+        />
+      );
+    }
+    if (isHeld) return <Badge tone="green" icon="checkmark" label={t('coupons.claimed')} />;
+    if (coupon.myClaimCount === 0) return <Badge tone="gray" label={t('coupons.noneLeft')} />;
+    return heldCoupons && <Badge tone="gray" label={t('coupons.states.Used')} />;
+  }
+
+  return (
+    <TicketFrame
+      coupon={coupon}
+      detail={joinDetails(formatCouponValidity(coupon), t('coupons.remaining', { remainingQty }))}
+    >
+      {renderAction()}
+    </TicketFrame>
+  );
 }

@@ -51,6 +51,18 @@ export const TONES = {
 
 export const GRADIENTS = { brand: ['#9A3412', '#C2410C', '#EA580C'] };
 
+/** The background of a hero without a photo, by key of TONES. */
+export const HERO_GRADIENTS = {
+  accent: selectByTheme(['#FED7AA', '#EA580C'], ['#C2410C', '#431407']),
+  amber: selectByTheme(['#FDE68A', '#D97706'], ['#B45309', '#451A03']),
+  indigo: selectByTheme(['#C7D2FE', '#4F46E5'], ['#4F46E5', '#1E1B4B']),
+  green: selectByTheme(['#A7F3D0', '#059669'], ['#047857', '#022C22']),
+  gray: selectByTheme(['#D4D4D8', '#52525B'], ['#71717A', '#27272A']),
+  red: selectByTheme(['#FECACA', '#DC2626'], ['#B91C1C', '#450A0A']),
+  pink: selectByTheme(['#FBCFE8', '#DB2777'], ['#BE185D', '#500724']),
+  sky: selectByTheme(['#BAE6FD', '#0284C7'], ['#0369A1', '#082F49']),
+};
+
 /** The colours of physical licence plates, by `getPlateStyle`. */
 export const PLATE_COLORS = {
   blue: { gradient: ['#1546B0', '#1546B0'], text: '#FFFFFF' },

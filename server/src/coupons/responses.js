@@ -22,3 +22,8 @@ export const userCouponResponse = couponResponse
     state: z.enum(USER_COUPON_STATES),
     claimedAt: timestampSchema,
   });
+
+export const exhaustedCouponsResponse = z.object({
+  items: z.array(z.object({ couponId: z.string() })),
+  nextCursor: z.null(),
+});

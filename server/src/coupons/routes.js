@@ -6,8 +6,8 @@ import { idParamsSchema } from '../http/commonSchemas.js';
 import { getIdempotencyKey, idempotencyHeadersSchema } from '../http/idempotency.js';
 import { definePage, pageQuerySchema } from '../http/pagination.js';
 import { claimCoupon } from './claimCoupon.js';
-import { userCouponResponse } from './responses.js';
-import { listUserCoupons } from './userCoupons.js';
+import { exhaustedCouponsResponse, userCouponResponse } from './responses.js';
+import { listExhaustedCoupons, listUserCoupons } from './userCoupons.js';
 
 const config = { access: 'customer' };
 const tags = ['Claimed coupons'];
@@ -43,5 +43,15 @@ export function registerUserCouponRoutes(api, context) {
       response: { 200: definePage(userCouponResponse) },
     },
     handler: ({ actor, query }) => listUserCoupons(context, actor.userId, query),
+  });
+
+  api.get('/me/coupons/exhausted', {
+    config,
+    schema: {
+      summary: 'List the current coupons whose per-user limit I have reached',
+      tags,
+      response: { 200: exhaustedCouponsResponse },
+    },
+    handler: ({ actor }) => listExhaustedCoupons(context, actor.userId),
   });
 }

@@ -27,3 +27,18 @@ export function listUserCoupons({ db, clock }, userId, { state, shopId, ...page 
   const direction = state === 'Used' || state === 'Expired' ? 'desc' : 'asc';
   return fetchPage(query, page, { sortColumn: 'validTo', idColumn: 'userCoupons.id', direction });
 }
+
+/** Lists the coupons, not yet ended, that `userId` has claimed `perUserLimit` times. */
+export async function listExhaustedCoupons({ db, clock }, userId) {
+  const items = await db
+    .selectFrom('userCoupons')
+    .innerJoin('coupons', 'coupons.id', 'couponId')
+    .select('couponId')
+    .where('userId', '=', userId)
+    .where('validTo', '>=', getChinaDate(clock.now()))
+    .groupBy(['couponId', 'perUserLimit'])
+    .having((eb) => eb(eb.fn.countAll(), '>=', eb.ref('perUserLimit')))
+    .orderBy('couponId')
+    .execute();
+  return { items, nextCursor: null };
+}

@@ -1,4 +1,23 @@
-// PLACEHOLDER () => { city, position, getDistanceKm(point) }. `city` is a rules/regions city or null; `position` is { lat, lng } or null (denied, unavailable); getDistanceKm returns null without a position.
+import { calculateDistanceKm } from '@milepost/rules/distance';
+import { findCity } from '@milepost/rules/regions';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectCityCode } from '../../../store/citySlice';
+import { selectPosition } from '../../../store/positionSlice';
+
+/**
+ * Returns `{ city, position, getDistanceKm(point) }`, each of which gives null while unknown. After a
+ * manual choice, `position` may be far from `city`.
+ */
 export function useBrowsingCity() {
-  return { city: null, position: null, getDistanceKm: () => null };
+  const cityCode = useSelector(selectCityCode);
+  const position = useSelector(selectPosition);
+  return useMemo(
+    () => ({
+      city: findCity(cityCode) ?? null,
+      position,
+      getDistanceKm: (point) => (position ? calculateDistanceKm(position, point) : null),
+    }),
+    [cityCode, position],
+  );
 }

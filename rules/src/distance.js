@@ -11,3 +11,17 @@ export function calculateDistanceKm(from, to) {
     Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + longitudeTerm)));
 }
+
+/** Returns the length in km of one degree of `lat` and of `lng` at `position`. */
+export function getKmPerDegree(position) {
+  const lat = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+  return { lat, lng: lat * Math.cos(position.lat * RADIANS_PER_DEGREE) };
+}
+
+/** Returns a copy of `points`, nearest to `origin` first. */
+export function sortByDistance(points, origin) {
+  return points
+    .map((point) => ({ point, distanceKm: calculateDistanceKm(origin, point) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .map(({ point }) => point);
+}

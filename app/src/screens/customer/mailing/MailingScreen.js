@@ -1,7 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../../components/common/controls/SubmitButton';
+import { Notice } from '../../../components/common/feedback/Notice';
 import { Header } from '../../../components/common/layout/Header';
 import { Screen } from '../../../components/common/layout/Screen';
+import { ScrollBody } from '../../../components/common/layout/ScrollBody';
+import { FeeFooter } from '../../../components/customer/mailing/FeeFooter';
+import { ParcelCard } from '../../../components/customer/mailing/ParcelCard';
+import { ParcelShopCard } from '../../../components/customer/mailing/ParcelShopCard';
+import { RouteCards } from '../../../components/customer/mailing/RouteCards';
+import { useSubmitOrder } from '../../../hooks/customer/checkout/useSubmitOrder';
+import { MAILING_DRAFT_KEY, useMailingForm } from '../../../hooks/customer/mailing/useMailingForm';
+import { showErrorToast } from '../../../utils/toasts';
 
-// PLACEHOLDER
 export function MailingScreen() {
-  return <Screen header={<Header title="Mailing" />} />;
+  const { t } = useTranslation();
+  const { form, senderCity, shopsQuery, parcelShops } = useMailingForm();
+  const submission = useSubmitOrder({
+    path: '/orders/mailing',
+    draftKey: MAILING_DRAFT_KEY,
+    invalidates: ['/shops'],
+    form,
+  });
+  const submitOrder = form.handleSubmit(
+    (order) => submission.mutate(order),
+    () => showErrorToast(t('mailing.incomplete')),
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('mailing.title')} />}
+      footer={
+        <FeeFooter control={form.control}>
+          <SubmitButton
+            title={t('mailing.submit')}
+            disabled={parcelShops?.length === 0}
+            isLoading={submission.isPending}
+            onPress={submitOrder}
+          />
+        </FeeFooter>
+      }
+    >
+      <ScrollBody>
+        <RouteCards form={form} />
+        <ParcelShopCard
+          control={form.control}
+          city={senderCity}
+          query={shopsQuery}
+          shops={parcelShops}
+        />
+        <ParcelCard control={form.control} />
+        <Notice tone="gray" icon="wallet-outline" message={t('mailing.terms')} />
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparedStatementClient } from './preparedStatements.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -17,6 +18,7 @@ function ignoreConnectionError() {}
 /** Returns a Kysely instance for `databaseUrl`. `destroy()` closes its connections. */
 export function connectDatabase(databaseUrl) {
   const pool = new pg.Pool({
+    Client: PreparedStatementClient,
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -1,3 +1,4 @@
+import { createPlaceholder, definePreparedQuery } from '../database/preparedStatements.js';
 import { ApiError } from './ApiError.js';
 import { hashToken } from './tokens.js';
 
@@ -9,8 +10,8 @@ const ACCESS_CHECKS = {
   administrator: (actor) => actor.administratorId !== null,
 };
 
-function findActor({ db, clock }, accessToken) {
-  return db
+const selectActor = definePreparedQuery('select_actor', (db) =>
+  db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .leftJoin('users', 'users.id', 'sessions.userId')
@@ -23,9 +24,13 @@ function findActor({ db, clock }, accessToken) {
       'users.phone',
       'shops.id as shopId',
     ])
-    .where('tokenHash', '=', hashToken(accessToken))
-    .where('accessTokens.expiresAt', '>', clock.now())
-    .executeTakeFirst();
+    .where('tokenHash', '=', createPlaceholder('tokenHash'))
+    .where('accessTokens.expiresAt', '>', createPlaceholder('now')),
+);
+
+async function findActor({ db, clock }, accessToken) {
+  const [actor] = await selectActor(db, { tokenHash: hashToken(accessToken), now: clock.now() });
+  return actor;
 }
 
 /**

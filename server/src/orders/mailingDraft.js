@@ -26,7 +26,7 @@ async function readShopColumns(db, shopId, sender) {
   return { shopId, shopOwnerId, shop };
 }
 
-/** Checks `input` against the current data and returns the order's columns, with `shopOwnerId`. */
+/** Checks `input` against the current data and returns a draft for `insertOrder`. */
 export async function buildMailingDraft(db, { userId, input, now }) {
   const { shopId, parcelType, weightKg, pickupAt } = input;
   if (!listPickupSlots(now).some((slot) => slot.pickupAt === pickupAt)) {

@@ -3,18 +3,23 @@ import { formatCents } from '@milepost/rules/money';
 import { acceptsCar, requiresAddress, requiresCar } from '@milepost/rules/orderRequirements';
 import { calculateOrderPrice, findCouponViolation } from '@milepost/rules/pricing';
 import { selectUserCoupons } from '../coupons/userCoupons.js';
+import { createPlaceholder, definePreparedQuery } from '../database/preparedStatements.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
 import { readAddressSnapshot, readCarSnapshot, SHOP_SELECTIONS } from './snapshots.js';
 
-async function readOrderableProduct(db, { productId, qty }) {
-  const product = await db
+const selectProduct = definePreparedQuery('select_ordered_product', (db) =>
+  db
     .selectFrom('products')
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(['shopId', 'title', 'kind', 'fulfilment', 'priceCents', 'imageKeys', 'stock'])
     .select(['products.status', ...SHOP_SELECTIONS])
-    .where('products.id', '=', productId)
-    .where('products.status', '<>', 'Draft')
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .where('products.id', '=', createPlaceholder('productId'))
+    .where('products.status', '<>', 'Draft'),
+);
+
+async function readOrderableProduct(db, { productId, qty }) {
+  const [product] = await selectProduct(db, { productId });
+  if (!product) throw createNotFoundError();
   if (product.status !== 'Published' || !product.isShopVisible) {
     throw new ApiError('PRODUCT_UNAVAILABLE');
   }
@@ -62,8 +67,8 @@ async function readCouponColumns(db, { shopId, priceCents }, { userId, userCoupo
 }
 
 /**
- * Checks `input` against the current data and returns the order's columns, with `shopOwnerId`. A
- * car or address that the product has no use for is left out, so the shop never sees it.
+ * Checks `input` against the current data and returns a draft for `insertOrder`. A car
+ * or address that the product has no use for is left out, so the shop never sees it.
  */
 export async function buildProductDraft(db, { userId, input, now }) {
   const { productId, qty, expectedTotalCents } = input;
@@ -87,6 +92,7 @@ export async function buildProductDraft(db, { userId, input, now }) {
     shopOwnerId,
     shop,
     productId,
+    priceCents,
     item: { title, kind, fulfilment, priceCents, imageKey: imageKeys[0] ?? null },
     qty,
     ...price,

@@ -19,6 +19,7 @@ import { ToastHost } from './components/common/overlays/ToastHost';
 import { COLORS, IS_DARK_THEME } from './constants/theme';
 import { AccountCacheProvider } from './context/AccountCacheProvider';
 import { ConfirmProvider } from './context/ConfirmContext';
+import { createNativeFilePart, FilePartContext } from './context/FilePartContext';
 import { LanguageProvider } from './context/LanguageContext';
 import { MapViewContext } from './context/MapViewContext';
 import { Navigation } from './navigation';
@@ -33,8 +34,11 @@ const FONTS = {
 
 SplashScreen.preventAutoHideAsync();
 
-/** `MapView` implements the interface in context/MapViewContext.js; omit it for no map. */
-export function App({ serverUrl, MapView = null }) {
+/**
+ * `MapView` implements the interface in context/MapViewContext.js; omit it for no map.
+ * `createFilePart` is described in context/FilePartContext.js.
+ */
+export function App({ serverUrl, MapView = null, createFilePart = createNativeFilePart }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   useLayoutEffect(() => {
@@ -55,7 +59,9 @@ export function App({ serverUrl, MapView = null }) {
                 <AccountCacheProvider>
                   <MapViewContext value={MapView}>
                     <ConfirmProvider>
-                      <Navigation />
+                      <FilePartContext value={createFilePart}>
+                        <Navigation />
+                      </FilePartContext>
                     </ConfirmProvider>
                   </MapViewContext>
                 </AccountCacheProvider>

@@ -1,6 +1,7 @@
 import { App } from '@milepost/app/src/App';
 import { ListMap } from '@milepost/test/standIns/ListMap';
 import { registerRootComponent } from 'expo';
+import { createBrowserFilePart } from './createBrowserFilePart';
 import { DrawnMap } from './DrawnMap';
 
 const MAP_VIEWS = { drawn: DrawnMap, list: ListMap, none: null };
@@ -12,7 +13,13 @@ const { serverUrl, mapType } = globalThis.milepostTestConfig ?? {
 };
 
 function DevelopmentApp() {
-  return <App serverUrl={serverUrl} MapView={MAP_VIEWS[mapType]} />;
+  return (
+    <App
+      serverUrl={serverUrl}
+      MapView={MAP_VIEWS[mapType]}
+      createFilePart={createBrowserFilePart}
+    />
+  );
 }
 
 registerRootComponent(DevelopmentApp);

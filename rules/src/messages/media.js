@@ -24,6 +24,10 @@ export const mediaMessages = {
     en: 'The photo is damaged or incomplete. Choose it again',
     zh: '照片已损坏或不完整，请重新选择',
   },
+  PHOTO_UPLOAD_UNFINISHED: {
+    en: 'Photo {position} isn’t uploaded yet. Wait for it, retry it or remove it',
+    zh: '第 {position} 张照片尚未上传完成，请稍候、重试或将其删除',
+  },
   PHOTO_NOT_UPLOADED: {
     status: 400,
     en: 'This photo isn’t available. Remove it and upload it again',

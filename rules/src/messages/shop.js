@@ -32,6 +32,7 @@ export const shopFieldLabels = {
   address: { en: 'Address', zh: '地址' },
   lat: { en: 'Latitude', zh: '纬度' },
   lng: { en: 'Longitude', zh: '经度' },
+  pin: { en: 'Map pin', zh: '地图位置' },
   hours: { en: 'Opening hours', zh: '营业时间' },
   licenceNo: { en: 'Business licence number', zh: '营业执照号' },
   licencePhotoKey: { en: 'Licence photo', zh: '营业执照照片' },

@@ -3,6 +3,7 @@ import { FULFILMENTS, PRODUCT_KINDS } from '../enums.js';
 import { mediaKeyListSchema } from '../fields/identifiers.js';
 import { defineInteger, defineYuanInput } from '../fields/numbers.js';
 import { defineOptional } from '../fields/optional.js';
+import { formPhotoListSchema } from '../fields/photos.js';
 import { defineText } from '../fields/text.js';
 import { reportIssue } from '../issues.js';
 import { MAX_PRICE_CENTS, MAX_STOCK, TEXT_LIMITS } from '../limits.js';
@@ -33,5 +34,8 @@ export const productChangesSchema = productSchema
     }
   });
 
-/** Takes `priceCents` as text in yuan, and parses to the input of `productSchema`. */
-export const productFormSchema = productSchema.extend({ priceCents: defineYuanInput(PRICE_RANGE) });
+/** Takes `priceCents` as text in yuan and the images as uploads; parses to the input of `productSchema`. */
+export const productFormSchema = productSchema.extend({
+  priceCents: defineYuanInput(PRICE_RANGE),
+  imageKeys: formPhotoListSchema.optional(),
+});

@@ -5,6 +5,7 @@ import { cityCodeSchema, latitudeSchema, longitudeSchema } from '../fields/geogr
 import { mediaKeyListSchema, mediaKeySchema } from '../fields/identifiers.js';
 import { defineInteger } from '../fields/numbers.js';
 import { contactPhoneSchema } from '../fields/phones.js';
+import { formPhotoListSchema, formPhotoSchema } from '../fields/photos.js';
 import { defineText } from '../fields/text.js';
 import { reportIssue } from '../issues.js';
 import { findInvalidLicenceCharacter, LICENCE_NO_LENGTH } from '../licence.js';
@@ -13,6 +14,14 @@ import { normalizeIdentifier } from '../text.js';
 
 /** A change to any of these fields returns the shop to Submitted. */
 export const REVIEWED_SHOP_FIELDS = ['name', 'licenceNo', 'licencePhotoKey'];
+
+/** Returns whether saving `changedFields`, a list of names, returns `shop` to Submitted. */
+export function requiresResubmission(shop, changedFields) {
+  if (shop.status === 'Approved') {
+    return changedFields.some((field) => REVIEWED_SHOP_FIELDS.includes(field));
+  }
+  return shop.status === 'Rejected';
+}
 
 export const licenceNoSchema = z
   .string()
@@ -51,6 +60,20 @@ export const shopSchema = shopFieldsSchema.superRefine((shop, context) => {
 });
 
 export const shopChangesSchema = shopFieldsSchema.partial();
+
+/** Takes the position as `pin` and the photos as uploads, and parses to the input of `shopSchema`. */
+export const shopFormSchema = shopFieldsSchema
+  .omit({ lat: true, lng: true })
+  .extend({
+    pin: shopFieldsSchema.pick({ lat: true, lng: true }),
+    licencePhotoKey: formPhotoSchema,
+    photoKeys: formPhotoListSchema,
+  })
+  .transform(({ pin, ...fields }, context) =>
+    isPositionPlausible(pin, fields.cityCode)
+      ? { ...fields, ...pin }
+      : reportIssue(context, 'SHOP_PIN_OUTSIDE_CITY', { path: ['pin'] }),
+  );
 
 export const shopApprovalSchema = z.object({
   version: defineInteger({ min: 1, max: Number.MAX_SAFE_INTEGER }),

@@ -1,5 +1,5 @@
 import { findNearbyCityCodes } from '@milepost/rules/cityDetection';
-import { REVIEWED_SHOP_FIELDS, shopSchema } from '@milepost/rules/schemas/shop';
+import { requiresResubmission, shopSchema } from '@milepost/rules/schemas/shop';
 import { lockUser } from '../database/lockUser.js';
 import { ApiError } from '../http/ApiError.js';
 import { assertValidAfterChanges, findChangedFields } from '../http/patches.js';
@@ -48,13 +48,6 @@ export function registerShop({ db, clock }, ownerId, fields) {
       .returningAll()
       .executeTakeFirstOrThrow(() => new ApiError('SHOP_ALREADY_REGISTERED'));
   });
-}
-
-function requiresResubmission(shop, changedFields) {
-  if (shop.status === 'Approved') {
-    return changedFields.some((field) => REVIEWED_SHOP_FIELDS.includes(field));
-  }
-  return shop.status === 'Rejected';
 }
 
 export function updateShop({ db, clock }, ownerId, changes) {

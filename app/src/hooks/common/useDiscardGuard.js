@@ -5,9 +5,10 @@ import { useConfirm } from '../../context/ConfirmContext';
 
 /**
  * Asks before the screen closes while `hasUnsavedChanges`. Returns `closeScreen`, which goes back
- * without asking; call it after a successful save.
+ * without asking; call it after a successful save. With `onClose`, `closeScreen(savedRecord)` calls
+ * `onClose(savedRecord)` to navigate instead of going back.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
+export function useDiscardGuard(hasUnsavedChanges, { onClose } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmAction = useConfirm();
@@ -25,9 +26,11 @@ export function useDiscardGuard(hasUnsavedChanges) {
     if (canClose) navigation.dispatch(data.action);
   });
 
-  return function closeScreen() {
+  return function closeScreen(savedRecord) {
     isSavedRef.current = true;
     // A slow save can finish after the user has already left.
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    if (onClose) onClose(savedRecord);
+    else navigation.goBack();
   };
 }

@@ -10,16 +10,19 @@ import { Button } from '../../common/controls/Button';
 import { Badge } from '../../common/display/Badge';
 import { TicketFrame } from './TicketFrame';
 
-/** A shop's coupon, with `myClaimCount`, that is claimed in place. */
-export function CouponTicket({ coupon }) {
+/** A shop's coupon, with `myClaimCount`, that is claimed in place. `detail` replaces its validity. */
+export function CouponTicket({ coupon, detail = formatCouponValidity(coupon) }) {
   const { t } = useTranslation();
   const claim = useClaimCoupon();
   const heldCoupons = useUnusedCoupons({ shopId: coupon.shopId }).data?.items;
   const remainingQty = formatInteger(coupon.totalQty - coupon.claimedQty);
 
   function renderAction() {
-    const isHeld = heldCoupons?.some((userCoupon) => userCoupon.couponId === coupon.id);
-    if (canClaimCoupon(coupon) && !(isHeld && coupon.perUserLimit === 1)) {
+    const heldCount = heldCoupons?.filter(({ couponId }) => couponId === coupon.id).length ?? 0;
+    const isHeld = heldCount > 0;
+    // A new claim reaches the held coupons before `coupon` is refetched.
+    const myClaimCount = Math.max(coupon.myClaimCount, heldCount);
+    if (canClaimCoupon({ ...coupon, myClaimCount })) {
       return (
         <Button
           isCompact
@@ -40,7 +43,7 @@ export function CouponTicket({ coupon }) {
   return (
     <TicketFrame
       coupon={coupon}
-      detail={joinDetails(formatCouponValidity(coupon), t('coupons.remaining', { remainingQty }))}
+      detail={joinDetails(detail, t('coupons.remaining', { remainingQty }))}
     >
       {renderAction()}
     </TicketFrame>

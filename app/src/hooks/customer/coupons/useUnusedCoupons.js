@@ -7,8 +7,8 @@ function buildParams(shopId) {
 }
 
 /** Reads the account's Unused coupons, optionally only those of `shopId`. */
-export function useUnusedCoupons({ shopId } = {}) {
-  return useApiQuery('/me/coupons', { params: buildParams(shopId) });
+export function useUnusedCoupons({ shopId, ...options } = {}) {
+  return useApiQuery('/me/coupons', { params: buildParams(shopId), ...options });
 }
 
 /** Adds a new claim to the cached lists, so that prices include it before they are refetched. */

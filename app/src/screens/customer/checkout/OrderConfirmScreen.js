@@ -1,7 +1,6 @@
-import { Header } from '../../../components/common/layout/Header';
-import { Screen } from '../../../components/common/layout/Screen';
+import { ConfirmationStep } from '../../../components/customer/checkout/ConfirmationStep';
+import { ProductChoiceStep } from '../../../components/customer/checkout/ProductChoiceStep';
 
-// PLACEHOLDER
-export function OrderConfirmScreen() {
-  return <Screen header={<Header title="OrderConfirm" />} />;
+export function OrderConfirmScreen({ route: { params } }) {
+  return params.productId ? <ConfirmationStep {...params} /> : <ProductChoiceStep {...params} />;
 }

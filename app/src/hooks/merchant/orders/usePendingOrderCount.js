@@ -1,4 +1,10 @@
-// PLACEHOLDER: the count on the Orders tab. The tab navigator stays mounted, so it polls on every screen.
+import { POLL_INTERVAL_MS } from '../../../constants/timing';
+import { useNewOrderAlert } from './useNewOrderAlert';
+import { useOrderSummary } from './useOrderSummary';
+
+/** Polls for new orders. The tab navigator calls it, and stays mounted under every screen. */
 export function usePendingOrderCount() {
-  return 0;
+  const summary = useOrderSummary({ refetchInterval: POLL_INTERVAL_MS });
+  useNewOrderAlert(summary);
+  return summary?.counts.Pending ?? 0;
 }

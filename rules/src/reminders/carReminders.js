@@ -13,6 +13,12 @@ function getRemainingRatio({ remainingDays, remainingKm }) {
   );
 }
 
+/** Returns whether the distance limit of `reminder` is nearer than its date. */
+export function isDistanceNearer(reminder) {
+  const { remainingKm } = reminder;
+  return remainingKm !== null && remainingKm / DUE_SOON_KM === getRemainingRatio(reminder);
+}
+
 function getStatus(remainingRatio) {
   if (remainingRatio < 0) return 'overdue';
   return remainingRatio <= 1 ? 'dueSoon' : 'ok';

@@ -9,11 +9,13 @@ import { saveDraft, selectDraft } from '../../store/draftsSlice';
 /**
  * Returns a react-hook-form instance validated by the zod `schema`. With `draftKey`, the values are
  * saved as they change and restored on mount, until the caller dispatches `deleteDraft(draftKey)`.
+ * Other options go to `useForm`.
  */
-export function useSchemaForm(schema, { defaultValues, draftKey }) {
+export function useSchemaForm(schema, { defaultValues, draftKey, ...formOptions }) {
   const store = useStore();
   const language = useLanguage();
   const form = useForm({
+    ...formOptions,
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, language) }),
     defaultValues: { ...defaultValues, ...selectDraft(store.getState(), draftKey) },
   });

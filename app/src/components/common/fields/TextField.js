@@ -10,7 +10,8 @@ import { inputStyles } from './inputStyles';
 
 /**
  * The text input for the form field `name`. `characterLimit` shows a counter without cutting the
- * text; `unit` and `trailingButton` follow the input. Other props go to TextInput.
+ * text; `leadingButton` precedes the input, and `unit` and `trailingButton` follow it. Other props
+ * go to TextInput.
  */
 export function TextField({
   control,
@@ -20,6 +21,7 @@ export function TextField({
   hint,
   icon,
   unit,
+  leadingButton,
   trailingButton,
   characterLimit,
   multiline,
@@ -52,6 +54,7 @@ export function TextField({
           fieldState.error && inputStyles.invalidBox,
         ]}
       >
+        {leadingButton}
         {icon && <Icon name={icon} color={COLORS.textSecondary} />}
         <TextInput
           ref={field.ref}

@@ -9,9 +9,9 @@ import { BottomModal } from './BottomModal';
 
 /**
  * A bottom sheet whose `children` scroll between an optional fixed `toolbar` and `footer`. They are
- * mounted only while it is open.
+ * mounted only while it is open. A change of `contentKey` scrolls them back to the top.
  */
-export function Sheet({ isVisible, onClose, title, toolbar, footer, children }) {
+export function Sheet({ isVisible, onClose, title, toolbar, footer, contentKey, children }) {
   const { t } = useTranslation();
   return (
     <BottomModal isVisible={isVisible} onClose={onClose} label={title}>
@@ -25,6 +25,7 @@ export function Sheet({ isVisible, onClose, title, toolbar, footer, children }) 
         </Row>
         {toolbar && <View style={styles.section}>{toolbar}</View>}
         <ScrollView
+          key={contentKey}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.section}

@@ -1,4 +1,13 @@
-// PLACEHOLDER () => query whose data.items are all of the account's addresses.
+import { useOwnedRecords } from '../records/useOwnedRecords';
+import { useSaveRecord } from '../records/useSaveRecord';
+
+export const ADDRESSES_PATH = '/addresses';
+
+/** `data.items` holds all of the account's addresses, with the default first. */
 export function useAddresses() {
-  return { data: { items: [] } };
+  return useOwnedRecords(ADDRESSES_PATH);
+}
+
+export function useSaveAddress(form) {
+  return useSaveRecord(ADDRESSES_PATH, form);
 }

@@ -1,4 +1,13 @@
-// PLACEHOLDER () => query whose data.items are all of the account's cars.
-export function useCars() {
-  return { data: { items: [] } };
+import { useOwnedRecords } from '../records/useOwnedRecords';
+import { useSaveRecord } from '../records/useSaveRecord';
+
+export const CARS_PATH = '/cars';
+
+/** `data.items` holds all of the account's cars, with the default first. */
+export function useCars(options) {
+  return useOwnedRecords(CARS_PATH, options);
+}
+
+export function useSaveCar(form) {
+  return useSaveRecord(CARS_PATH, form);
 }

@@ -1,0 +1,30 @@
+// An owned record is a car or an address: an account has a few, and exactly one is the default.
+import { MAX_PAGE_SIZE } from '@milepost/rules/limits';
+import { buildQueryKey } from '../../../api/queryOptions';
+import { useApiQuery } from '../../common/useApiQuery';
+
+// One page exceeds the limit per account.
+const LIST_PARAMS = { limit: MAX_PAGE_SIZE };
+
+function sortDefaultFirst({ items }) {
+  const defaultRecords = items.filter((record) => record.isDefault);
+  return { items: [...defaultRecords, ...items.filter((record) => !record.isDefault)] };
+}
+
+/** Reads all the records at `path`, with the default first. */
+export function useOwnedRecords(path, options) {
+  return useApiQuery(path, {
+    params: LIST_PARAMS,
+    select: sortDefaultFirst,
+    meta: { isPinned: true },
+    ...options,
+  });
+}
+
+/** Applies `updateRecords(records)` to the cached list, so a change shows before the refetch. */
+export function updateCachedRecords(queryClient, path, updateRecords) {
+  queryClient.setQueryData(
+    buildQueryKey(path, LIST_PARAMS),
+    (page) => page && { ...page, items: updateRecords(page.items) },
+  );
+}

@@ -1,4 +1,4 @@
-import { CITIES } from './regions.js';
+import { CITIES, getShortProvinceName } from './regions.js';
 import { normalizeInput } from './text.js';
 
 // Tone marks, tone numbers, and the separators between syllables.
@@ -19,7 +19,7 @@ function normalizeName(name) {
 
 function buildSearchEntry(city) {
   const { zh, en, py, province } = city;
-  const shortProvinceName = province.zh.replace(/(省|市|(壮族|回族|维吾尔)?自治区)$/, '');
+  const shortProvinceName = getShortProvinceName(province, 'zh');
   const initials = py.split(' ').map((syllable) => syllable[0]);
   return {
     city,

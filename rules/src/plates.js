@@ -38,16 +38,24 @@ export const PLATE_PROVINCES = [
 ];
 
 const STYLES_BY_SUFFIX = { 港: 'black', 澳: 'black', 学: 'yellow', 挂: 'yellow', 警: 'white' };
+export const PLATE_SUFFIXES = Object.keys(STYLES_BY_SUFFIX);
+
+const STANDARD_PLATE_LENGTH = 7;
 const NEW_ENERGY_PLATE_LENGTH = 8;
 const SERIAL_CHARACTERS_PATTERN = /^[A-Z\d]*[学警挂港澳]?$/;
 const SERIAL_PATTERN = /^(?:[A-Z\d]{5,6}|[A-Z\d]{4}[学警挂港澳])$/;
 
+/** Splits a complete or partly typed `plate`. A missing part is an empty string. */
+export function splitPlate(plate) {
+  const province = PLATE_PROVINCES.some(({ character }) => character === plate[0]) ? plate[0] : '';
+  const suffix = PLATE_SUFFIXES.find((character) => plate.endsWith(character)) ?? '';
+  return { province, body: plate.slice(province.length, plate.length - suffix.length), suffix };
+}
+
 /** Returns the message code for the first fault of a normalized `plate`, or null if it is valid. */
 function findPlateErrorCode(plate) {
   if (plate === '') return 'REQUIRED';
-  if (!PLATE_PROVINCES.some(({ character }) => character === plate[0])) {
-    return 'PLATE_PROVINCE_MISSING';
-  }
+  if (!splitPlate(plate).province) return 'PLATE_PROVINCE_MISSING';
   if (!/^.[A-Z]/.test(plate)) return 'PLATE_LETTER_MISSING';
 
   const serial = plate.slice(2);
@@ -80,4 +88,23 @@ export function getPlateStyle(plate) {
 /** Formats a stored `plate` for display: "粤B12345" becomes "粤B·12345". */
 export function formatPlate(plate) {
   return `${plate.slice(0, 2)}·${plate.slice(2)}`;
+}
+
+/** Replaces the Latin part of `plate` with `typedText`. A whole plate replaces every part. */
+export function replacePlateBody(plate, typedText) {
+  const normalizedText = normalizeIdentifier(typedText);
+  const typedParts = splitPlate(normalizedText);
+  if (typedParts.province) return normalizedText;
+
+  const { province, suffix } = splitPlate(plate);
+  // Rewriting ordinary text as it is typed would interrupt the keyboard's composition.
+  return province + (typedParts.suffix ? normalizedText : typedText + suffix);
+}
+
+/** Gives a partly typed `plate` a valid length, with `filler` for each missing character. */
+export function padPlate(plate, filler) {
+  const { province, body, suffix } = splitPlate(normalizeIdentifier(plate));
+  const maxLength = suffix ? STANDARD_PLATE_LENGTH : NEW_ENERGY_PLATE_LENGTH;
+  const prefix = ((province || filler) + body).slice(0, maxLength - suffix.length);
+  return prefix.padEnd(STANDARD_PLATE_LENGTH - suffix.length, filler) + suffix;
 }

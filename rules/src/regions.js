@@ -24,6 +24,11 @@ export function findDistrict(districtCode) {
   return districtsByCode.get(districtCode);
 }
 
+/** Returns the name of `province` without its administrative suffix: "广西" for "广西壮族自治区". */
+export function getShortProvinceName(province, language) {
+  return province[language].replace(/(省|市|(壮族|回族|维吾尔)?自治区)$/, '');
+}
+
 /** Formats a district as "广东省深圳市南山区" or "Nanshan, Shenzhen, Guangdong". */
 export function formatRegion(districtCode, language) {
   const district = findDistrict(districtCode);

@@ -2,7 +2,9 @@ import { AddressFormScreen } from '../screens/customer/addresses/AddressFormScre
 import { AddressesScreen } from '../screens/customer/addresses/AddressesScreen';
 import { CarDetailScreen } from '../screens/customer/cars/CarDetailScreen';
 import { CarFormScreen } from '../screens/customer/cars/CarFormScreen';
+import { CarReminderScreen } from '../screens/customer/cars/CarReminderScreen';
 import { CarsScreen } from '../screens/customer/cars/CarsScreen';
+import { HistoryEntryFormScreen } from '../screens/customer/cars/HistoryEntryFormScreen';
 import { OrderConfirmScreen } from '../screens/customer/checkout/OrderConfirmScreen';
 import { CityPickerScreen } from '../screens/customer/city/CityPickerScreen';
 import { MyCouponsScreen } from '../screens/customer/coupons/MyCouponsScreen';
@@ -39,6 +41,8 @@ export function CustomerNavigator() {
       <Stack.Screen name="Cars" component={CarsScreen} />
       <Stack.Screen name="CarDetail" component={CarDetailScreen} />
       <Stack.Screen name="CarForm" component={CarFormScreen} />
+      <Stack.Screen name="CarReminder" component={CarReminderScreen} />
+      <Stack.Screen name="HistoryEntryForm" component={HistoryEntryFormScreen} />
       <Stack.Screen name="Addresses" component={AddressesScreen} />
       <Stack.Screen name="AddressForm" component={AddressFormScreen} />
       <Stack.Screen name="Favorites" component={FavoritesScreen} />

@@ -1,3 +1,4 @@
+import { usePrefetchCarHistories } from '../hooks/customer/cars/useCarHistory';
 import { useUnseenOrderCount } from '../hooks/customer/orders/useUnseenOrderCount';
 import { HomeScreen } from '../screens/customer/home/HomeScreen';
 import { MeScreen } from '../screens/customer/me/MeScreen';
@@ -7,6 +8,7 @@ import { TAB_NAVIGATOR_PROPS, Tabs } from './tabs';
 
 export function CustomerTabs() {
   const unseenOrderCount = useUnseenOrderCount();
+  usePrefetchCarHistories();
   return (
     <Tabs.Navigator {...TAB_NAVIGATOR_PROPS}>
       <Tabs.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />

@@ -38,6 +38,10 @@ export const carMessages = {
     en: 'The month of first registration can’t be in the future',
     zh: '注册年月不能晚于本月',
   },
+  MAINTENANCE_INTERVAL_MISSING: {
+    en: 'Enter a distance, a number of months, or both',
+    zh: '间隔里程和间隔时间请至少填写一项',
+  },
   HISTORY_DATE_IN_FUTURE: {
     status: 400,
     en: 'The date can’t be in the future',

@@ -43,6 +43,8 @@ export const carSchema = z.object({
 
 export const carUpdateSchema = carSchema.partial();
 
+export const mileageFormSchema = z.object({ mileageKm: mileageSchema });
+
 export const historyEntrySchema = z.object({
   title: nameSchema,
   shopName: defineOptional(nameSchema),
@@ -58,3 +60,6 @@ export const historyEntryUpdateSchema = historyEntrySchema.partial();
 export const historyEntryFormSchema = historyEntrySchema.extend({
   costCents: defineOptional(defineYuanInput(COST_RANGE)),
 });
+
+/** The fields that the owner can change on the entry of an order. */
+export const orderEntryFormSchema = historyEntrySchema.pick({ mileageKm: true, isService: true });

@@ -21,6 +21,11 @@ export function useOwnedRecords(path, options) {
   });
 }
 
+/** Returns whether a record of `query` other than `recordId` is the default. */
+export function hasOtherDefault(query, recordId) {
+  return Boolean(query.data?.items.some(({ id, isDefault }) => isDefault && id !== recordId));
+}
+
 /** Applies `updateRecords(records)` to the cached list, so a change shows before the refetch. */
 export function updateCachedRecords(queryClient, path, updateRecords) {
   queryClient.setQueryData(

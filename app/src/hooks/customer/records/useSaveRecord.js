@@ -11,12 +11,15 @@ function upsertRecord(records, savedRecord) {
   return updatedRecords.includes(savedRecord) ? updatedRecords : [...updatedRecords, savedRecord];
 }
 
+export function sendRecord(path, { id, ...fields }) {
+  return id ? api.patch(`${path}/${id}`, fields) : api.post(path, fields);
+}
+
 /** `mutate({ id, ...fields })` updates a record at `path`, or creates one when there is no `id`. */
 export function useSaveRecord(path, form) {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: ({ id, ...fields }) =>
-      id ? api.patch(`${path}/${id}`, fields) : api.post(path, fields),
+    mutationFn: (record) => sendRecord(path, record),
     onSuccess: (savedRecord) =>
       updateCachedRecords(queryClient, path, (records) => upsertRecord(records, savedRecord)),
     invalidates: [path],

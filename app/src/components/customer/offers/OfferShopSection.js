@@ -1,0 +1,13 @@
+import { useBrowsingCity } from '../../../hooks/customer/city/useBrowsingCity';
+import { ShopCard } from '../shops/ShopCard';
+import { LatestReviews } from './LatestReviews';
+
+export function OfferShopSection({ shop }) {
+  const { getDistanceKm } = useBrowsingCity();
+  return (
+    <>
+      <ShopCard shop={shop} distanceKm={getDistanceKm(shop)} />
+      {shop.ratingCount > 0 && <LatestReviews shopId={shop.id} />}
+    </>
+  );
+}

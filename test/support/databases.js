@@ -2,25 +2,35 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { loadEnvironmentFile } from '@milepost/server/settings';
 import pg from 'pg';
+import { explainDatabaseError } from './explainDatabaseError.js';
 
 /** Returns the URL of `databaseName` on the server in DATABASE_URL, or else on localhost. */
 export function getDatabaseUrl(databaseName) {
   loadEnvironmentFile();
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432`;
-  const url = new URL(process.env.DATABASE_URL || defaultUrl);
+  const serverUrl = process.env.DATABASE_URL || defaultUrl;
+  if (!serverUrl.startsWith('postgres') || !URL.canParse(serverUrl)) {
+    throw new Error(
+      'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE, with special characters percent-encoded',
+    );
+  }
+  const url = new URL(serverUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
 }
 
 /** Executes `sqlText` in the `postgres` maintenance database and returns the rows. */
 export async function executeMaintenanceQuery(sqlText, values) {
+  const connectionString = getDatabaseUrl('postgres');
   const client = new pg.Client({
-    connectionString: getDatabaseUrl('postgres'),
+    connectionString,
     connectionTimeoutMillis: 10_000,
   });
   try {
     await client.connect();
     return (await client.query(sqlText, values)).rows;
+  } catch (error) {
+    throw new Error(explainDatabaseError(error, connectionString), { cause: error });
   } finally {
     await client.end();
   }

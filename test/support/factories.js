@@ -14,12 +14,15 @@ export function generatePhone() {
   return `139${String(randomInt(100_000_000)).padStart(8, '0')}`;
 }
 
-export async function registerAccount(testServer, role) {
-  const phone = generatePhone();
+export async function registerAccount(
+  testServer,
+  role,
+  { phone = generatePhone(), password = TEST_PASSWORD } = {},
+) {
   await expectSuccess(testServer.api.post('/auth/codes', { phone, purpose: 'register' }));
   const code = testServer.sms.getLatestCode(phone);
   const session = await expectSuccess(
-    testServer.api.post('/auth/register', { phone, password: TEST_PASSWORD, code, role }),
+    testServer.api.post('/auth/register', { phone, password, code, role }),
   );
   return { ...session, phone, api: createApiClient(testServer.url, session.accessToken) };
 }
@@ -28,8 +31,12 @@ export function registerCustomer(testServer) {
   return registerAccount(testServer, 'customer');
 }
 
-export async function signInAdministrator(testServer) {
-  const credentials = { username: `admin-${randomUUID().slice(0, 8)}`, password: TEST_PASSWORD };
+export async function signInAdministrator(testServer, overrides) {
+  const credentials = {
+    username: `admin-${randomUUID().slice(0, 8)}`,
+    password: TEST_PASSWORD,
+    ...overrides,
+  };
   await createAdministrator(testServer, credentials);
   const { accessToken } = await expectSuccess(testServer.api.post('/admin/sign-in', credentials));
   return { ...credentials, accessToken, api: createApiClient(testServer.url, accessToken) };
@@ -63,7 +70,7 @@ export async function submitShop(merchant, overrides) {
     hours: '08:00–20:00',
     phone: '075512345678',
     licenceNo: '91440300MA5TEXT00X',
-    licencePhotoKey: await uploadPhoto(merchant, 'licence'),
+    licencePhotoKey: overrides?.licencePhotoKey ?? (await uploadPhoto(merchant, 'licence')),
     photoKeys: [],
     ...overrides,
   };

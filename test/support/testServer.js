@@ -11,13 +11,10 @@ import { createApiClient } from './apiClient.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 
 /**
- * Starts the real server on a loopback port, with a database and media directory of its own. The
- * result also serves as the `context` argument of the server's service functions.
+ * Starts the real server on a loopback port, with the SMS and clock stand-ins. The result also
+ * serves as the `context` argument of the server's service functions.
  */
-export async function startTestServer() {
-  const { databaseName, databaseUrl } = await createTemporaryDatabase();
-  await migrateDatabase(databaseUrl);
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'milepost-media-'));
+export async function startServerOnStorage({ databaseUrl, mediaDirectory }) {
   const context = {
     db: connectDatabase(databaseUrl),
     sms: createSmsOutbox(),
@@ -40,8 +37,6 @@ export async function startTestServer() {
     server.server.closeAllConnections();
     await server.close();
     await context.db.destroy();
-    await dropDatabase(databaseName);
-    await rm(mediaDirectory, { recursive: true });
   }
 
   return {
@@ -54,4 +49,20 @@ export async function startTestServer() {
     logLines,
     stopServer,
   };
+}
+
+/** Like `startServerOnStorage`, with a temporary database and media directory. */
+export async function startTestServer() {
+  const { databaseName, databaseUrl } = await createTemporaryDatabase();
+  await migrateDatabase(databaseUrl);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'milepost-media-'));
+  const testServer = await startServerOnStorage({ databaseUrl, mediaDirectory });
+
+  async function stopServer() {
+    await testServer.stopServer();
+    await dropDatabase(databaseName);
+    await rm(mediaDirectory, { recursive: true });
+  }
+
+  return { ...testServer, stopServer };
 }

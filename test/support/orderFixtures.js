@@ -13,7 +13,7 @@ export async function insertCustomer({ db, clock, url }, phone = generatePhone()
   const user = await db
     .insertInto('users')
     .values({ phone, passwordHash: 'unusable', roles: ['customer'], createdAt: clock.now() })
-    .returning('id')
+    .returning(['id', 'phone', 'roles'])
     .executeTakeFirstOrThrow();
   const session = await createUserSession(db, clock, user.id);
   return { ...session, user, phone, api: createApiClient(url, session.accessToken) };

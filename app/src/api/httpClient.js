@@ -82,8 +82,7 @@ function handleFailure(axiosError) {
   throw error;
 }
 
-// Synchronous, so a request made just before signing out still carries that session's token.
-httpClient.interceptors.request.use(prepareRequest, null, { synchronous: true });
+httpClient.interceptors.request.use(prepareRequest);
 httpClient.interceptors.response.use(handleResponse, handleFailure);
 
 async function requestBody(config) {

@@ -16,3 +16,8 @@ export const SHOP_CATEGORY_APPEARANCE = {
   insurance_agent: { icon: 'shield-checkmark', tone: 'indigo' },
   other: { icon: 'storefront', tone: 'amber' },
 };
+
+export const EDITION_APPEARANCE = {
+  customer: KIND_APPEARANCE.vehicle,
+  merchant: KIND_APPEARANCE.shop,
+};

@@ -8,6 +8,9 @@ export const preferencesSlice = createSlice({
     setEdition(state, { payload: edition }) {
       state.edition = edition;
     },
+    switchEdition(state) {
+      state.edition = state.edition === 'customer' ? 'merchant' : 'customer';
+    },
     setLanguagePreference(state, { payload: language }) {
       state.language = language;
     },
@@ -18,5 +21,5 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { setEdition, setLanguagePreference } = preferencesSlice.actions;
+export const { setEdition, switchEdition, setLanguagePreference } = preferencesSlice.actions;
 export const { selectEdition, selectLanguagePreference } = preferencesSlice.selectors;

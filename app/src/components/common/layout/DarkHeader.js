@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 
 /** A dark header with a rounded foot. Its text uses the `onFill` colours. */
-export function DarkHeader({ children }) {
+export function DarkHeader({ style, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}>
+    <View style={[styles.header, { paddingTop: insets.top + SPACING.lg }, style]}>
       {isFocused && <StatusBar style="light" />}
       {children}
     </View>

@@ -4,7 +4,7 @@ import { createTranslator, readTranslations } from '../../support/translations.j
 import { PHONE_VIEWPORT } from './device.js';
 import { expect, test } from './fixtures.js';
 
-const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../.output/screens');
+export const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../.output/screens');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const LAYOUT_SETTLE_MS = 350;
 const BOTH_VIEWPORTS = [NARROW_VIEWPORT, PHONE_VIEWPORT];

@@ -108,6 +108,13 @@ test('an edit can set each type of link, or none', async () => {
   }
 });
 
+test('an administrator reads the title of the linked offer', async () => {
+  const product = await publishProduct(merchant, { title: 'Tyre rotation' });
+  const { id } = await createNews({ link: { type: 'product', id: product.id } });
+  const news = await expectSuccess(administrator.api.get(`/admin/news/${id}`));
+  assert.equal(news.linkTitle, 'Tyre rotation');
+});
+
 test('a link to an unknown offer is refused', async () => {
   await expectError(
     postNews({ link: { type: 'product', id: randomUUID() } }),

@@ -1,4 +1,8 @@
 export const newsMessages = {
+  NEWS_SCHEDULE_PASSED: {
+    en: 'That time has passed in China. Choose a later one, or publish now',
+    zh: '该时间已过，请选择更晚的时间或立即发布',
+  },
   NEWS_LINK_TARGET_UNKNOWN: {
     status: 400,
     en: 'The linked offer doesn’t exist or has never been published',

@@ -50,8 +50,19 @@ export async function listNews({ db, clock }, pageQuery) {
   return { ...page, items: page.items.map((news) => addStatus(news, clock.now())) };
 }
 
+async function findLinkTitle(db, link) {
+  if (!link || link.type === 'category') return undefined;
+  const offer = await db
+    .selectFrom(TABLES_BY_LINK_TYPE[link.type])
+    .select('title')
+    .where('id', '=', link.id)
+    .executeTakeFirst();
+  return offer?.title;
+}
+
 export async function getNews({ db, clock }, id) {
-  return addStatus(await getNewsRow(db, id), clock.now());
+  const news = await getNewsRow(db, id);
+  return { ...addStatus(news, clock.now()), linkTitle: await findLinkTitle(db, news.link) };
 }
 
 export function createNews({ db, clock }, administratorId, fields) {

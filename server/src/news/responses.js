@@ -20,6 +20,7 @@ export const newsResponse = z.object({
 
 export const adminNewsResponse = newsResponse.extend({
   status: z.enum(NEWS_STATUSES),
+  linkTitle: z.string().optional().describe('The linked offer’s title, when one item is read'),
   withdrawnAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../hooks/common/usePagedQuery';
 import { EmptyState } from '../feedback/EmptyState';
+import { getUsableData } from '../feedback/QueryBoundary';
+import { QueryFallback } from '../feedback/QueryFallback';
 import { Card } from '../layout/Card';
 import { QueryList } from '../layout/QueryList';
+import { ScrollBody } from '../layout/ScrollBody';
 import { ReviewItem } from './ReviewItem';
 
 function renderReview({ item }) {
@@ -13,10 +16,20 @@ function renderReview({ item }) {
   );
 }
 
-/** The paged reviews at `path`. A null `stars` lists all of them. */
+/** The paged reviews at `path`. A null `stars` lists all; `ListHeaderComponent` is an element. */
 export function ReviewList({ path, stars = null, ListHeaderComponent }) {
   const { t } = useTranslation();
   const query = usePagedQuery(path, { params: { stars } });
+
+  if (!getUsableData(query)) {
+    return (
+      <ScrollBody>
+        {ListHeaderComponent}
+        <QueryFallback query={query} />
+      </ScrollBody>
+    );
+  }
+
   return (
     <QueryList
       query={query}

@@ -1,5 +1,5 @@
 import { selectShopsToDisplay } from '@milepost/rules/shopSelection';
-import { api } from '../../../api/httpClient';
+import { fetchCityList } from '../../../api/fetchCityList';
 import { useApiQuery } from '../../common/useApiQuery';
 import { useBrowsingCity } from '../city/useBrowsingCity';
 
@@ -12,12 +12,13 @@ export function useCityShops(city) {
     if (data.items.length <= maxRowCount) return data;
     const displayedShops = selectShopsToDisplay(data.items, { city, position }).shops;
     const items = [...new Set([...displayedShops, ...data.items])].slice(0, maxRowCount);
-    return { ...data, items };
+    // Without its ETag, the truncated copy is replaced in full by the next fetch.
+    return { items };
   }
 
   return useApiQuery('/shops', {
     params,
-    queryFn: ({ signal }) => api.get('/shops', { params, signal, isAnonymous: true }),
+    queryFn: (context) => fetchCityList('/shops', params, context),
     enabled: Boolean(city),
     meta: { truncateData },
   });

@@ -3,12 +3,13 @@ import { buildQueryKey } from '../../../api/queryOptions';
 import { useApiQuery } from '../../common/useApiQuery';
 import { useBrowsingCity } from '../city/useBrowsingCity';
 
-/** Reads a shop. Until it arrives, `data` is its row in the browsed city's cached list. */
+/** Reads a shop, starting from its row in the browsed city's cached list. */
 export function useShop(shopId) {
   const queryClient = useQueryClient();
   const { city } = useBrowsingCity();
-  const cityShops = queryClient.getQueryData(buildQueryKey('/shops', { city: city?.code }));
+  const listState = queryClient.getQueryState(buildQueryKey('/shops', { city: city?.code }));
   return useApiQuery(`/shops/${shopId}`, {
-    placeholderData: cityShops?.items.find((shop) => shop.id === shopId),
+    initialData: () => listState?.data?.items.find((shop) => shop.id === shopId),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
   });
 }

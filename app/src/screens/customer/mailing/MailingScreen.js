@@ -41,6 +41,12 @@ export function MailingScreen() {
       }
     >
       <ScrollBody>
+        {submission.isUnconfirmed && (
+          <Notice
+            title={t('checkout.unconfirmed.title')}
+            message={t('checkout.unconfirmed.message')}
+          />
+        )}
         <RouteCards form={form} />
         <ParcelShopCard
           control={form.control}

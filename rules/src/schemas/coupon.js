@@ -26,6 +26,10 @@ const couponFieldsSchema = z.object({
   validTo: dateSchema,
 });
 
+export const FIXED_COUPON_FIELDS = Object.keys(couponFieldsSchema.shape).filter(
+  (field) => !EXTENDABLE_COUPON_FIELDS.includes(field),
+);
+
 function validateTerms({ type, value, validFrom, validTo }, context) {
   if (type === 'percent' && value > PERCENT_RANGE.max) {
     reportIssue(context, 'NUMBER_OUT_OF_RANGE', { path: ['value'], ...PERCENT_RANGE });
@@ -36,6 +40,8 @@ function validateTerms({ type, value, validFrom, validTo }, context) {
 export const couponSchema = couponFieldsSchema.superRefine(validateTerms);
 
 export const couponChangesSchema = couponFieldsSchema.partial();
+
+export const percentInputSchema = defineInteger({ ...PERCENT_RANGE, unitPattern: /%$/ });
 
 function defineFormVariant(type, valueSchema) {
   return couponFieldsSchema.extend({
@@ -54,6 +60,6 @@ function defineFormVariant(type, valueSchema) {
 export const couponFormSchema = z
   .discriminatedUnion('type', [
     defineFormVariant('amount', defineYuanInput(AMOUNT_RANGE)),
-    defineFormVariant('percent', defineInteger({ ...PERCENT_RANGE, unitPattern: /%$/ })),
+    defineFormVariant('percent', percentInputSchema),
   ])
   .superRefine(validateTerms);

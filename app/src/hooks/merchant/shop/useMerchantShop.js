@@ -1,5 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../api/httpClient';
-import { useApiQuery } from '../../common/useApiQuery';
+import { buildQueryKey } from '../../../api/queryOptions';
+import { useScreenRefetch } from '../../common/useScreenRefetch';
 
 export const MERCHANT_SHOP_PATH = '/merchant/shop';
 
@@ -12,7 +14,10 @@ async function fetchMerchantShop({ signal }) {
   }
 }
 
-/** Reads the merchant's own shop. `data` is null until one is registered. */
-export function useMerchantShop(options) {
-  return useApiQuery(MERCHANT_SHOP_PATH, { queryFn: fetchMerchantShop, ...options });
+/** Reads the merchant's shop, and polls it while Submitted. `data` is null until one is registered. */
+export function useMerchantShop() {
+  const queryKey = buildQueryKey(MERCHANT_SHOP_PATH);
+  const query = useQuery({ queryKey, queryFn: fetchMerchantShop });
+  useScreenRefetch(queryKey, { isPolled: query.data?.status === 'Submitted' });
+  return query;
 }

@@ -1,7 +1,13 @@
-import { Header } from '../../../components/common/layout/Header';
-import { Screen } from '../../../components/common/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { FormFallback } from '../../../components/merchant/shop/FormFallback';
+import { ShopForm } from '../../../components/merchant/shop/ShopForm';
+import { useMerchantShop } from '../../../hooks/merchant/shop/useMerchantShop';
 
-// PLACEHOLDER
 export function ShopFormScreen() {
-  return <Screen header={<Header title="ShopForm" />} />;
+  const { t } = useTranslation();
+  const shopQuery = useMerchantShop();
+  if (shopQuery.data === undefined) {
+    return <FormFallback title={t('merchantShop.yourShop')} query={shopQuery} />;
+  }
+  return <ShopForm shop={shopQuery.data} />;
 }

@@ -1,0 +1,75 @@
+import { HOUR_MS } from '@milepost/rules/chinaTime';
+import { expectSuccess } from '../support/apiClient.js';
+import { registerApprovedMerchant } from '../support/factories.js';
+import { fillNewProduct, getCatalogRow, pickPhotos } from './steps/merchant.js';
+import { expect, test } from './support/fixtures.js';
+import { getBottomTab, getButton, getByTestId, getToast } from './support/locators.js';
+
+const TITLE = 'Ceramic coating';
+const UPLOAD_URL_PATTERN = /\/media\?purpose=/;
+
+async function pickPhotoWithFailingUpload(page, size) {
+  await fillNewProduct(page, { title: TITLE });
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort(), { times: 1 });
+  await pickPhotos(getButton(page, 'Library, Images'), [size]);
+  await expect(getButton(page, 'Retry uploading photo 1')).toBeVisible();
+}
+
+async function saveDraftAfterUploads(page, merchant) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await getButton(page, 'Save draft').click();
+  await expect(getCatalogRow(page, TITLE)).toBeVisible();
+  const { items } = await expectSuccess(merchant.api.get('/merchant/products'));
+  return items[0];
+}
+
+test('photos picked together are all saved', async ({ testServer, openApp }) => {
+  const merchant = await registerApprovedMerchant(testServer);
+  const page = await openApp({ account: merchant });
+  await fillNewProduct(page, { title: TITLE });
+  await pickPhotos(getButton(page, 'Library, Images'), [
+    { width: 60 },
+    { width: 70 },
+    { width: 80 },
+  ]);
+  await expect(getByTestId(page, 'photo-tile')).toHaveCount(3);
+
+  const product = await saveDraftAfterUploads(page, merchant);
+  expect(new Set(product.imageKeys).size).toBe(3);
+});
+
+test('a failed upload keeps the local copy and can be retried', async ({ testServer, openApp }) => {
+  const merchant = await registerApprovedMerchant(testServer);
+  const page = await openApp({ account: merchant });
+  await pickPhotoWithFailingUpload(page, { width: 2000, height: 500 });
+  await expect(getByTestId(page, 'photo-tile').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    2000,
+  );
+
+  await getButton(page, 'Retry uploading photo 1').click();
+  const product = await saveDraftAfterUploads(page, merchant);
+  expect(product.imageKeys).toHaveLength(1);
+});
+
+test('saving names an unfinished upload', async ({ testServer, openApp }) => {
+  const page = await openApp({ account: await registerApprovedMerchant(testServer) });
+  await pickPhotoWithFailingUpload(page, { width: 64, height: 48 });
+
+  await getButton(page, 'Save draft').click();
+  await expect(getToast(page)).toContainText('Images · Photo 1 isn’t uploaded yet');
+});
+
+test('the licence photo loads after the access token expires', async ({ testServer, openApp }) => {
+  const page = await openApp({ account: await registerApprovedMerchant(testServer) });
+  await getBottomTab(page, 'Shop').click();
+  await expect(getButton(page, 'Edit shop')).toBeVisible();
+
+  testServer.clock.advanceTime(HOUR_MS);
+  await getButton(page, 'Edit shop').click();
+  await getByTestId(page, 'licence-tile').scrollIntoViewIfNeeded();
+  await expect(getByTestId(page, 'licence-tile').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    64,
+  );
+});

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCheckout } from '../../../hooks/customer/checkout/useCheckout';
 import { SubmitButton } from '../../common/controls/SubmitButton';
-import { TextField } from '../../common/fields/TextField';
-import { Card } from '../../common/layout/Card';
 import { Footer } from '../../common/layout/Footer';
 import { ScrollBody } from '../../common/layout/ScrollBody';
 import { AddressPickerCard } from '../addresses/AddressPickerCard';
@@ -12,6 +10,7 @@ import { CarPickerCard } from '../cars/CarPickerCard';
 import { CheckoutNotice } from './CheckoutNotice';
 import { CouponPickerCard } from './CouponPickerCard';
 import { ItemCard } from './ItemCard';
+import { NoteCard } from './NoteCard';
 import { PriceCard } from './PriceCard';
 
 /** `offer` is `{ product, heldCoupons }`. */
@@ -49,16 +48,7 @@ export function OrderForm({ offer, isDelisted, initialChoices }) {
           quote={quote}
           onChange={(couponChoice) => updateSelection({ couponChoice })}
         />
-        <Card>
-          <TextField
-            control={checkout.control}
-            name="note"
-            label={t('checkout.note.label')}
-            placeholder={t('checkout.note.placeholder')}
-            isOptional
-            enterKeyHint="done"
-          />
-        </Card>
+        <NoteCard control={checkout.control} />
         <PriceCard quote={quote} fulfilment={product.fulfilment} />
       </ScrollBody>
       <CheckoutNotice checkout={checkout} isDelisted={isDelisted} />

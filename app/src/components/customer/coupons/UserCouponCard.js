@@ -31,10 +31,11 @@ export function UserCouponCard({ userCoupon }) {
   const navigation = useNavigation();
   const { id: userCouponId, shopId, state, minSpendCents, validTo } = userCoupon;
   const isUnused = state === 'Unused';
+  const isUsable = isUnused && userCoupon.validFrom <= getToday();
   const badgeProps = getBadgeProps(t, userCoupon);
 
   function openShop() {
-    if (isUnused) navigation.navigate('OrderConfirm', { shopId, userCouponId });
+    if (isUsable) navigation.navigate('OrderConfirm', { shopId, userCouponId });
     else navigation.navigate('ShopDetail', { shopId });
   }
 
@@ -69,8 +70,8 @@ export function UserCouponCard({ userCoupon }) {
         </View>
         <Button
           isCompact
-          variant={isUnused ? 'primary' : 'neutral'}
-          title={isUnused ? t('coupons.use') : t('coupons.viewShop')}
+          variant={isUsable ? 'primary' : 'neutral'}
+          title={isUsable ? t('coupons.use') : t('coupons.viewShop')}
           onPress={openShop}
         />
       </Row>

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useOrderAction } from '../../../hooks/merchant/orders/useOrderAction';
+import { useAcceptOrder } from '../../../hooks/merchant/orders/useAcceptOrder';
 import { Button } from '../../common/controls/Button';
 
 export function AcceptButton({ orderId, ...buttonProps }) {
   const { t } = useTranslation();
-  const acceptance = useOrderAction('accept', { toastKey: 'merchantOrders.accepted' });
+  const { acceptOrder, isPending } = useAcceptOrder(orderId);
   return (
     <Button
       requiresNetwork
       title={t('merchantOrders.accept')}
-      isLoading={acceptance.isPending}
-      onPress={() => acceptance.mutate({ orderId })}
+      isLoading={isPending}
+      onPress={acceptOrder}
       {...buttonProps}
     />
   );

@@ -30,7 +30,7 @@ export function MerchantOrderCard({ order, onReject }) {
       subtitle={order.number}
       amountLabel={getAmountLabel(order)}
       onPress={() => navigation.navigate('MerchantOrderDetail', { orderId: order.id })}
-      actions={<OrderActions isCompact order={order} onReject={onReject} />}
+      actions={<OrderActions isCompact order={order} onReject={onReject} style={styles.action} />}
     >
       {customerPhone ? (
         <Row>
@@ -47,4 +47,7 @@ export function MerchantOrderCard({ order, onReject }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  details: { gap: SPACING.xs },
+  action: { flexGrow: 0.3, paddingHorizontal: SPACING.md },
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOrderSummary } from '../../../hooks/merchant/orders/useOrderSummary';
 import { Button } from '../../common/controls/Button';
 import { SegmentedTabs } from '../../common/controls/SegmentedTabs';
@@ -26,9 +27,10 @@ export function OrdersHeader({ status, onChangeStatus, searchText, onChangeSearc
       trailing={
         <Button
           isCompact
-          icon="keypad"
+          variant="dark"
           title={t('merchantOrders.redeem.title')}
           onPress={() => navigation.navigate('Redeem')}
+          style={styles.redeemButton}
         />
       }
     >
@@ -43,3 +45,6 @@ export function OrdersHeader({ status, onChangeStatus, searchText, onChangeSearc
     </Header>
   );
 }
+
+// With large text the button wraps instead of squeezing the title.
+const styles = StyleSheet.create({ redeemButton: { maxWidth: '55%' } });

@@ -171,3 +171,16 @@ export async function fulfilOrder(merchant, order, { mileageKm } = {}) {
   const completion = { redeemCode: order.redeemCode, mileageKm };
   return expectSuccess(merchant.api.post(`/merchant/orders/${order.id}/complete`, completion));
 }
+
+export function delistProduct(merchant, product) {
+  return expectSuccess(merchant.api.post(`/merchant/products/${product.id}/delist`));
+}
+
+export function updateProduct(merchant, product, changes) {
+  return expectSuccess(merchant.api.patch(`/merchant/products/${product.id}`, changes));
+}
+
+export function publishNews(administrator, overrides) {
+  const news = { title: 'Free winter check', body: 'At every partner shop.', ...overrides };
+  return expectSuccess(administrator.api.post('/admin/news', news));
+}

@@ -36,7 +36,7 @@ export async function listFavorites({ db, clock }, userId, { group, ...pageQuery
 export async function listFavoriteIds({ db }, userId) {
   const items = await db
     .selectFrom('favorites')
-    .select(['targetType', 'targetId'])
+    .select(['targetType', 'targetId', 'savedPriceCents', 'createdAt'])
     .where('userId', '=', userId)
     .orderBy('targetType')
     .orderBy('targetId')

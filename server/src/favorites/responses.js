@@ -5,9 +5,12 @@ import { timestampSchema } from '../http/commonSchemas.js';
 import { definePage } from '../http/pagination.js';
 import { publicShopResponse } from '../shops/responses.js';
 
+/** Identifies a favorite's target, with the fields that undo its removal. */
 const targetResponse = z.object({
   targetType: z.enum(FAVORITE_TARGET_TYPES),
   targetId: z.string(),
+  savedPriceCents: z.int().nullable().describe('A product’s price when it was saved'),
+  createdAt: timestampSchema,
 });
 
 export const favoriteIdsResponse = z.object({
@@ -18,8 +21,6 @@ export const favoriteIdsResponse = z.object({
 export const favoriteResponse = targetResponse.extend({
   id: z.string(),
   available: z.boolean(),
-  savedPriceCents: z.int().nullable().describe('A product’s price when it was saved'),
-  createdAt: timestampSchema,
   offer: offerResponse.nullable(),
   shop: publicShopResponse.describe('A hidden shop has an empty address, hours, phone and photos'),
 });

@@ -7,9 +7,17 @@ import { showErrorToast } from '../../utils/toasts';
 /**
  * Wraps `useMutation`. A failure shows a toast, and puts the server's field errors on `form`. The
  * queries under the `invalidates` paths refetch after a failure too, because a refusal often means
- * that they are stale. `mutate` ignores a second call, such as a double tap, while one is pending.
+ * that they are stale. `mutate` ignores a second call, such as a double tap, while one is pending,
+ * unless `allowsConcurrentCalls` is set.
  */
-export function useApiMutation({ mutationFn, invalidates = [], form, onError, ...options }) {
+export function useApiMutation({
+  mutationFn,
+  invalidates = [],
+  form,
+  onError,
+  allowsConcurrentCalls = false,
+  ...options
+}) {
   const queryClient = useQueryClient();
   const isPendingRef = useRef(false);
 
@@ -34,7 +42,7 @@ export function useApiMutation({ mutationFn, invalidates = [], form, onError, ..
   });
 
   function mutate(variables, callbacks) {
-    if (isPendingRef.current) return;
+    if (isPendingRef.current && !allowsConcurrentCalls) return;
     isPendingRef.current = true;
     mutation.mutate(variables, callbacks);
   }

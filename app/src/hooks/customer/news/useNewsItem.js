@@ -1,0 +1,32 @@
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryOptions';
+import { updateCachedPages } from '../../../api/updateCachedPages';
+import { useApiQuery } from '../../common/useApiQuery';
+import { useNewsList } from './useNewsList';
+
+/**
+ * Reads one item, falling back to its copy in the saved list. When opened online, `isVerifying` is
+ * true until the server has answered, because the item may have been withdrawn.
+ */
+export function useNewsItem(newsId) {
+  const queryClient = useQueryClient();
+  const [wasOpenedOnline] = useState(() => onlineManager.isOnline());
+  const listQuery = useNewsList();
+  const query = useApiQuery(`/news/${newsId}`, {
+    // The list is the only saved copy, so an edited item cannot return from an older detail.
+    ...TRANSIENT_QUERY_OPTIONS,
+    gcTime: 0,
+    staleTime: 0,
+    initialData: listQuery.data?.items.find((news) => news.id === newsId),
+    initialDataUpdatedAt: listQuery.dataUpdatedAt,
+  });
+
+  const isWithdrawn = query.error?.status === 404;
+  useEffect(() => {
+    if (!isWithdrawn) return;
+    updateCachedPages(queryClient, '/news', (items) => items.filter((news) => news.id !== newsId));
+  }, [queryClient, newsId, isWithdrawn]);
+
+  return { query, isVerifying: wasOpenedOnline && query.isFetching && !query.isFetchedAfterMount };
+}

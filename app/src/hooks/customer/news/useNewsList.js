@@ -1,0 +1,5 @@
+import { usePagedQuery } from '../../common/usePagedQuery';
+
+export function useNewsList() {
+  return usePagedQuery('/news');
+}

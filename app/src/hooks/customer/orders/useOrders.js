@@ -1,0 +1,27 @@
+import { normalizeInput } from '@milepost/rules/text';
+import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryOptions';
+import { useDebouncedValue } from '../../common/useDebouncedValue';
+import { usePagedQuery } from '../../common/usePagedQuery';
+import { useOrderSummary } from './useOrderSummary';
+
+/** Reads the orders of `tab` ('All' or a status) that match `searchText`, and the summary. */
+export function useOrders({ tab, searchText }) {
+  const searchTerm = useDebouncedValue(searchText.trim());
+  const isSearching = normalizeInput(searchTerm) !== '';
+  const summaryQuery = useOrderSummary();
+  const listQuery = usePagedQuery('/orders', {
+    params: { status: tab === 'All' ? undefined : tab, q: isSearching ? searchTerm : undefined },
+    ...(isSearching && TRANSIENT_QUERY_OPTIONS),
+  });
+
+  function refetchWithSummary(options) {
+    summaryQuery.refetch(options);
+    return listQuery.refetch(options);
+  }
+
+  return {
+    query: { ...listQuery, refetch: refetchWithSummary },
+    summary: summaryQuery.data,
+    isSearching,
+  };
+}

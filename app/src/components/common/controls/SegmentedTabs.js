@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     borderRadius: RADII.tile - SPACING.xs,
   },
   selectedSegment: { backgroundColor: COLORS.surface, boxShadow: SHADOWS.raised },

@@ -27,7 +27,6 @@ function formatRoute({ sender, recipient }, language) {
 export function OrderCard({ order, subtitle, amountLabel, isUnseen, onPress, actions, children }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const title = formatOrderTitle(order);
   const route = order.mailing?.sender && formatRoute(order.mailing, language);
 
   return (
@@ -38,7 +37,7 @@ export function OrderCard({ order, subtitle, amountLabel, isUnseen, onPress, act
           <Row canWrap gap="sm" style={styles.heading}>
             <TextColumn style={styles.titles}>
               <AppText variant="subheading" numberOfLines={3}>
-                {order.qty > 1 ? `${title} × ${order.qty}` : title}
+                {formatOrderTitle(order)}
               </AppText>
               {subtitle ? (
                 <AppText variant="caption" numberOfLines={2}>
@@ -50,6 +49,7 @@ export function OrderCard({ order, subtitle, amountLabel, isUnseen, onPress, act
           </Row>
         </Row>
         <Row canWrap gap="sm">
+          {order.qty > 1 && <Badge tone="gray" label={t('orders.quantity', { qty: order.qty })} />}
           {order.car && <PlateBadge plate={order.car.plate} />}
           <AppText variant="caption">
             {joinDetails(route, formatTimestamp(order.createdAt))}

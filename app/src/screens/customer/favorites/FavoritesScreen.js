@@ -18,6 +18,9 @@ export function FavoritesScreen() {
   const { query, favorites, removeFavorite } = useFavorites(group);
   const { getDistanceKm } = useBrowsingCity();
   const counts = query.data?.counts;
+  // The unavailable count covers both groups; a group that has none of them omits the action.
+  const canClear =
+    counts?.unavailable > 0 && (query.hasNextPage || favorites.some(({ available }) => !available));
   const groupOptions = GROUPS.map((value) => ({
     value,
     label: t(`favorites.groups.${value}`),
@@ -45,9 +48,7 @@ export function FavoritesScreen() {
           />
         )}
         ListHeaderComponent={
-          counts?.unavailable > 0 ? (
-            <ClearUnavailableRow unavailableCount={counts.unavailable} />
-          ) : null
+          canClear ? <ClearUnavailableRow unavailableCount={counts.unavailable} /> : null
         }
         emptyState={<FavoritesEmptyState group={group} />}
       />

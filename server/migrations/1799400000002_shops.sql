@@ -11,6 +11,8 @@ CREATE TABLE shops (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL UNIQUE REFERENCES users,
   name text NOT NULL,
+  -- The name at the latest approval, which customers still see while the shop is hidden.
+  approved_name text,
   category text NOT NULL CHECK (category IN ('repair', 'car_wash', 'tyres', 'insurance_agent', 'other')),
   city_code text NOT NULL,
   -- city_code, plus each city whose border is near enough for its list to include this shop.

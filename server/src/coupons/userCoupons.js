@@ -1,6 +1,7 @@
 import { getChinaDate } from '@milepost/rules/chinaTime';
 import { sql } from 'kysely';
 import { fetchPage } from '../http/pagination.js';
+import { buildReviewedShopName } from '../shops/visibility.js';
 
 function buildStateExpression(today) {
   return sql`case when state = 'Unused' and valid_to < ${today} then 'Expired' else state end`;
@@ -14,7 +15,11 @@ export function selectUserCoupons(db, userId, today) {
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(['userCoupons.id', 'couponId', 'userId', 'claimedAt'])
     .select(['title', 'type', 'value', 'minSpendCents', 'validFrom', 'validTo'])
-    .select(['shopId', 'shops.name as shopName', buildStateExpression(today).as('state')])
+    .select([
+      'shopId',
+      buildReviewedShopName().as('shopName'),
+      buildStateExpression(today).as('state'),
+    ])
     .where('userId', '=', userId);
 }
 

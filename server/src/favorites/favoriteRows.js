@@ -9,7 +9,7 @@ import {
 import { isCouponVisible, isProductListed } from '../catalog/visibility.js';
 import { buildJsonRow } from '../database/jsonColumns.js';
 import { PUBLIC_SHOP_COLUMNS } from '../shops/publicShops.js';
-import { isShopVisible } from '../shops/visibility.js';
+import { buildReviewedShopName, isShopVisible } from '../shops/visibility.js';
 
 const COUPON_COLUMNS = [...COUPON_OFFER_COLUMNS, 'claimedQty', 'totalQty'];
 const REDACTED_SHOP_DETAILS = { address: '', hours: '', phone: '', photoKeys: [] };
@@ -51,7 +51,7 @@ export function selectFavoriteRows(db, userId, now) {
       isShopVisible().as('isShopApproved'),
       buildJsonRow('products', PRODUCT_OFFER_COLUMNS).as('product'),
       buildJsonRow('coupons', COUPON_COLUMNS).as('coupon'),
-      buildJsonRow('shops', PUBLIC_SHOP_COLUMNS).as('shop'),
+      buildJsonRow('shops', PUBLIC_SHOP_COLUMNS, { name: buildReviewedShopName() }).as('shop'),
     ]);
 }
 

@@ -63,7 +63,7 @@ export function decideRegistration(
   return db.transaction().execute(async (transaction) => {
     const shop = await transaction
       .selectFrom('shops')
-      .select('version')
+      .select(['version', 'name'])
       .where('id', '=', shopId)
       .where('deletedAt', 'is', null)
       .forNoKeyUpdate()
@@ -72,7 +72,12 @@ export function decideRegistration(
 
     await transaction
       .updateTable('shops')
-      .set({ status, rejectReason: reason, version: version + 1 })
+      .set({
+        status,
+        rejectReason: reason,
+        version: version + 1,
+        ...(status === 'Approved' && { approvedName: shop.name }),
+      })
       .where('id', '=', shopId)
       .execute();
     const decidedAt = clock.now();

@@ -7,6 +7,14 @@ export function isProductListed() {
   return sql`products.status = 'Published'`;
 }
 
+/** A condition on `shops`: a listed mailing product makes a shop a parcel pickup point. */
+export function hasMailingProduct() {
+  return sql`exists (
+    select from products
+    where products.shop_id = shops.id and products.kind = 'mailing' and ${isProductListed()}
+  )`;
+}
+
 /** A coupon that has run out keeps its own page until it ends. */
 export function isCouponVisible(today) {
   return sql`(coupons.status = 'Published' and coupons.valid_to >= ${today})`;

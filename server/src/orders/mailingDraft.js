@@ -1,20 +1,14 @@
 import { calculateMailingFeeCents, listPickupSlots } from '@milepost/rules/mailing';
 import { calculateOrderPrice } from '@milepost/rules/pricing';
 import { findDistrict } from '@milepost/rules/regions';
-import { sql } from 'kysely';
-import { isProductListed } from '../catalog/visibility.js';
+import { hasMailingProduct } from '../catalog/visibility.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
 import { readAddressSnapshot, SHOP_SELECTIONS } from './snapshots.js';
 
 async function readShopColumns(db, shopId, sender) {
   const { shopOwnerId, isShopVisible, shop, cityCode, acceptsParcels } = await db
     .selectFrom('shops')
-    .select([...SHOP_SELECTIONS, 'cityCode'])
-    .select(
-      sql`exists (
-        select from products where shop_id = shops.id and kind = 'mailing' and ${isProductListed()}
-      )`.as('acceptsParcels'),
-    )
+    .select([...SHOP_SELECTIONS, 'cityCode', hasMailingProduct().as('acceptsParcels')])
     .where('id', '=', shopId)
     .executeTakeFirstOrThrow(createNotFoundError);
   if (!isShopVisible || !acceptsParcels) {

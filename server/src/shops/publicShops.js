@@ -1,4 +1,4 @@
-import { isProductListed } from '../catalog/visibility.js';
+import { hasMailingProduct } from '../catalog/visibility.js';
 import { createNotFoundError } from '../http/ApiError.js';
 import { publicShopResponse } from './responses.js';
 import { isShopListedIn, isShopVisible } from './visibility.js';
@@ -18,15 +18,7 @@ export function getPublicShop({ db }, shopId) {
 
 export async function listCityShops({ db }, cityCode) {
   const items = await selectPublicShops(db)
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('products')
-          .select('products.id')
-          .whereRef('products.shopId', '=', 'shops.id')
-          .where('products.kind', '=', 'mailing')
-          .where(isProductListed()),
-      ).as('acceptsParcels'),
-    )
+    .select(hasMailingProduct().as('acceptsParcels'))
     .where(isShopListedIn(cityCode))
     .orderBy('createdAt', 'desc')
     .orderBy('id')

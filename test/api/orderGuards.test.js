@@ -1,23 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expectError } from '../support/apiClient.js';
+import { countBlockedConnections } from '../support/databaseState.js';
 import { createCar, requestOrder } from '../support/factories.js';
 import { createOrderFixture, getStock } from '../support/orderFixtures.js';
 import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const testServer = await startTestServer();
 after(testServer.stopServer);
-
-const POLL_INTERVAL_MS = 10;
-
-async function isQueryWaitingForLock() {
-  const { rows } = await sql`
-    select pid from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`.execute(testServer.db);
-  return rows.length > 0;
-}
 
 /**
  * Commits `statement` after an order has passed its checks but before it is written: the order's
@@ -30,7 +22,7 @@ async function requestOrderDuring(statement, { customer, product }, overrides) {
   const response = requestOrder(customer, product, overrides).finally(() => {
     hasResponse = true;
   });
-  while (!hasResponse && !(await isQueryWaitingForLock())) await setTimeout(POLL_INTERVAL_MS);
+  await waitUntil(async () => hasResponse || (await countBlockedConnections(testServer.db)) > 0);
   await transaction.commit().execute();
   return response;
 }

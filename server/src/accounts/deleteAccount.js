@@ -1,5 +1,6 @@
 import { DAY_MS } from '@milepost/rules/chinaTime';
 import { OPEN_ORDER_STATUSES } from '@milepost/rules/orderStates';
+import { sql } from 'kysely';
 import { getTimeBefore } from '../clock.js';
 import { ApiError } from '../http/ApiError.js';
 import { deleteLicenceFiles } from '../media/photos.js';
@@ -30,6 +31,11 @@ async function releaseAbandonedOrders(transaction, actor, now) {
   }
 }
 
+/** A customer and a shop share orders, which concurrent deletions would lock in opposite order. */
+async function lockAccountDeletions(transaction) {
+  await sql`select pg_advisory_xact_lock('users'::regclass::bigint)`.execute(transaction);
+}
+
 /** FOR UPDATE, unlike the lock of `lockUser`, also waits for orders that are being placed. */
 async function lockUserExclusively(transaction, userId) {
   await transaction.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
@@ -54,6 +60,7 @@ export async function deleteAccount(context, actor, { password, ipAddress }) {
   const cutoffTime = getTimeBefore(clock, ABANDONED_ORDER_AGE_MS);
 
   await db.transaction().execute(async (transaction) => {
+    await lockAccountDeletions(transaction);
     await lockUserExclusively(transaction, actor.userId);
     await assertNoRecentOpenOrder(transaction, actor, cutoffTime);
     await releaseAbandonedOrders(transaction, actor, now);

@@ -4,6 +4,10 @@ import { PreparedStatementClient } from './preparedStatements.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// The system default would leave a query waiting for two hours on a database host that has gone.
+const KEEP_ALIVE_DELAY_MS = 10_000;
+// Releases the row locks of a server whose host has gone without closing its connections.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 const types = new pg.TypeOverrides();
 // pg's default parser would shift a date by the time zone of this process.
@@ -23,6 +27,8 @@ export function connectDatabase(databaseUrl) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   pool.on('error', ignoreConnectionError);

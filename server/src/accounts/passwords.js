@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
+import { getNetworkKey } from '../http/ipAddresses.js';
 import { createRateLimiter } from '../http/rateLimiter.js';
-import { hashToken } from '../http/tokens.js';
 
 const ACCOUNT_LIMIT = { name: 'password-account', maxAttempts: 10, windowSeconds: 15 * 60 };
 // Thousands of subscribers can share one address behind a carrier's NAT.
@@ -12,7 +12,7 @@ export function hashPassword(password) {
 }
 
 export function resetPasswordAttempts(db, accountKey) {
-  return createRateLimiter(db, ACCOUNT_LIMIT).resetAttempts(hashToken(accountKey));
+  return createRateLimiter(db, ACCOUNT_LIMIT).resetAttempts(accountKey);
 }
 
 /**
@@ -21,9 +21,9 @@ export function resetPasswordAttempts(db, accountKey) {
  */
 export async function verifyPassword(db, { accountKey, ipAddress, password, passwordHash }) {
   const ipAddressLimiter = createRateLimiter(db, IP_ADDRESS_LIMIT);
-  await ipAddressLimiter.consumeAttempt(ipAddress);
-  // Hashing bounds the length of the key, which can hold a username.
-  await createRateLimiter(db, ACCOUNT_LIMIT).consumeAttempt(hashToken(accountKey));
+  const networkKey = getNetworkKey(ipAddress);
+  await ipAddressLimiter.consumeAttempt(networkKey);
+  await createRateLimiter(db, ACCOUNT_LIMIT).consumeAttempt(accountKey);
 
   if (!passwordHash) {
     await hashPassword(password);
@@ -32,7 +32,7 @@ export async function verifyPassword(db, { accountKey, ipAddress, password, pass
   if (!(await verify(passwordHash, password))) return false;
 
   await Promise.all([
-    ipAddressLimiter.refundAttempt(ipAddress),
+    ipAddressLimiter.refundAttempt(networkKey),
     resetPasswordAttempts(db, accountKey),
   ]);
   return true;

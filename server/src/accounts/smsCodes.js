@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@milepost/rules/chinaTime';
 import { getTimeAfter } from '../clock.js';
 import { ApiError } from '../http/ApiError.js';
+import { getNetworkKey } from '../http/ipAddresses.js';
 import { createRateLimiter } from '../http/rateLimiter.js';
 import { generateSixDigitCode, hashToken } from '../http/tokens.js';
 
@@ -62,14 +63,14 @@ export async function sendSmsCode(context, { phone, purpose, ipAddress }) {
   const { db, sms, clock } = context;
   const phoneLimiter = createRateLimiter(db, PHONE_LIMIT);
   const codeUpdate = buildCodeUpdate(db, { phone, purpose });
-  await createRateLimiter(db, IP_ADDRESS_LIMIT).consumeAttempt(ipAddress);
+  await createRateLimiter(db, IP_ADDRESS_LIMIT).consumeAttempt(getNetworkKey(ipAddress));
   await startResendInterval(context, { phone, purpose });
 
   const code = generateSixDigitCode();
   try {
-    await phoneLimiter.consumeAttempt(hashToken(phone));
+    await phoneLimiter.consumeAttempt(phone);
     await sendWithTimeout(sms, { phone, code, purpose }).catch(async (cause) => {
-      await phoneLimiter.refundAttempt(hashToken(phone));
+      await phoneLimiter.refundAttempt(phone);
       throw new ApiError('SMS_UNAVAILABLE', { cause });
     });
   } catch (error) {

@@ -4,7 +4,7 @@ import { countCharacters, normalizeInput } from '../text.js';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in jsonb.
 // eslint-disable-next-line no-control-regex
-const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u007F\uD800-\uDFFF]/u;
+export const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u007F\uD800-\uDFFF]/u;
 // The longest standard emoji has 15 UTF-16 code units. The bound stops unlimited combining marks.
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 

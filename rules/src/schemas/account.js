@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '../enums.js';
 import { sixDigitCodeSchema } from '../fields/identifiers.js';
 import { mobilePhoneSchema } from '../fields/phones.js';
-import { defineText } from '../fields/text.js';
+import { defineText, UNSTORABLE_CHARACTERS } from '../fields/text.js';
 import { reportIssue } from '../issues.js';
 import { TEXT_LIMITS } from '../limits.js';
 import { countCharacters, normalizeInput } from '../text.js';
@@ -21,6 +21,9 @@ function defineNewPassword(maxLength) {
         return reportIssue(context, 'PASSWORD_LENGTH_INVALID', lengthBounds);
       }
       const password = normalizeInput(input);
+      // Such a character arrives by pasting, and could never be typed at sign-in.
+      if (UNSTORABLE_CHARACTERS.test(password))
+        return reportIssue(context, 'TEXT_CONTROL_CHARACTER');
       const length = countCharacters(password);
       if (length < MIN_PASSWORD_LENGTH || length > maxLength) {
         return reportIssue(context, 'PASSWORD_LENGTH_INVALID', lengthBounds);

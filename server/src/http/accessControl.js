@@ -46,9 +46,11 @@ export function enforceAccessControl(api, context) {
     }
   });
 
-  api.addHook('onRequest', async (request) => {
+  api.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
+    // A phone's HTTP cache would otherwise keep the account's data on disk after sign-out.
+    reply.header('cache-control', 'no-store');
     request.actor = await authenticateRequest(context, request);
     if (!ACCESS_CHECKS[access](request.actor)) throw new ApiError('WRONG_ROLE');
   });

@@ -31,7 +31,13 @@ async function startServer() {
   const server = await createServer({ ...context, trustProxy: settings.TRUST_PROXY });
   const stopMaintenance = scheduleMaintenance(context, server.log);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
+  const shutdownOptions = {
+    delay: SHUTDOWN_TIMEOUT_MS,
+    logger: server.log,
+    // The default handler would log the error's message.
+    onSecondError: (err) => server.log.error({ err }, 'Exiting after another uncaught error'),
+  };
+  closeWithGrace(shutdownOptions, async ({ err, signal }) => {
     if (err) server.log.error({ err }, 'Stopping after an uncaught error');
     else server.log.info(`Stopping on ${signal}`);
     // close() ends only the connections that are idle now. This ends the rest after their response.

@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatPlate, getPlateStyle, PLATE_PROVINCES, plateSchema } from '@milepost/rules/plates';
+import {
+  formatPlate,
+  getPlateStyle,
+  padPlate,
+  PLATE_PROVINCES,
+  plateSchema,
+  replacePlateBody,
+  splitPlate,
+} from '@milepost/rules/plates';
 import { PROVINCES } from '@milepost/rules/regions';
 import fc from 'fast-check';
 
@@ -59,6 +67,39 @@ test('any displayed plate parses back to its stored form', () => {
   const property = fc.property(provinceArbitrary, numberArbitrary, ({ character }, number) => {
     const plate = character + number;
     assert.equal(plateSchema.parse(formatPlate(plate).toLowerCase()), plate);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+for (const [plate, typedText, expectedPlate] of [
+  ['粤', 'b123', '粤b123'],
+  ['', 'B1', 'B1'],
+  ['粤Z123港', 'Z1234', '粤Z1234港'],
+  ['粤Z1234港', ' 川a·12345d', '川A12345D'],
+  ['粤Z1234港', 'z1234澳 ', '粤Z1234澳'],
+  ['粤B1', '', '粤'],
+]) {
+  test(`typing "${typedText}" over "${plate}" gives ${expectedPlate}`, () => {
+    assert.equal(replacePlateBody(plate, typedText), expectedPlate);
+  });
+}
+
+for (const [plate, expectedPlate] of [
+  ['', '???????'],
+  ['b1', '?B1????'],
+  ['粤Z港', '粤Z????港'],
+  ['粤BD123456789', '粤BD12345'],
+]) {
+  test(`"${plate}" is padded to ${expectedPlate}`, () => {
+    assert.equal(padPlate(plate, '?'), expectedPlate);
+  });
+}
+
+test('splitting a partly typed plate loses no character', () => {
+  const plateArbitrary = fc.string({ unit: fc.constantFrom(...'粤川港学Bb1 ·') });
+  const property = fc.property(plateArbitrary, (plate) => {
+    const { province, body, suffix } = splitPlate(plate);
+    assert.equal(province + body + suffix, plate);
   });
   fc.assert(property, { seed: 1 });
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAddresses } from '../../../hooks/customer/addresses/useAddresses';
+import { ADDRESSES_PATH } from '../../../hooks/customer/addresses/useAddresses';
 import { formatAddress, formatPhone, joinDetails } from '../../../utils/formatValues';
 import { AppText } from '../../common/display/AppText';
 import { RecordPickerCard } from '../records/RecordPickerCard';
@@ -24,10 +24,9 @@ function renderAddress(address) {
 /** Chooses or adds an address. */
 export function AddressPickerCard({ label, addressId, onChange, error }) {
   const { t } = useTranslation();
-  const addressesQuery = useAddresses();
   return (
     <RecordPickerCard
-      query={addressesQuery}
+      path={ADDRESSES_PATH}
       selectedId={addressId}
       onChange={onChange}
       error={error}

@@ -39,6 +39,6 @@ export function CarOverviewCard({ car, reminders }) {
 }
 
 const styles = StyleSheet.create({
-  description: { flexGrow: 1, flexBasis: 160 },
+  description: { flexGrow: 1, flexBasis: 120 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

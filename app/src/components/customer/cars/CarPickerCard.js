@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCars } from '../../../hooks/customer/cars/useCars';
+import { CARS_PATH } from '../../../hooks/customer/cars/useCars';
 import { formatCarName } from '../../../utils/formatValues';
 import { AppText } from '../../common/display/AppText';
 import { PlateBadge } from '../../common/display/PlateBadge';
@@ -20,10 +20,9 @@ function renderCar(car) {
 /** Chooses or adds a car. With `isOptional`, `onChange` may receive null. */
 export function CarPickerCard({ carId, onChange, isOptional, error }) {
   const { t } = useTranslation();
-  const carsQuery = useCars();
   return (
     <RecordPickerCard
-      query={carsQuery}
+      path={CARS_PATH}
       selectedId={carId}
       onChange={onChange}
       error={error}

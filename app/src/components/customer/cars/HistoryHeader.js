@@ -35,4 +35,5 @@ export function HistoryHeader({ spend }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  amount: { flexGrow: 1, minWidth: '40%' },
 });

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   entry: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   titleRow: { alignItems: 'baseline', rowGap: 0 },
-  title: { flexGrow: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexBasis: 150 },
   badges: { marginTop: SPACING.xs },
   serviceButton: {
     alignSelf: 'flex-start',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { COLORS } from '../../../constants/theme';
 import { useAddRecord } from '../../../hooks/customer/records/useAddRecord';
+import { useOwnedRecords } from '../../../hooks/customer/records/useOwnedRecords';
 import { Button } from '../../common/controls/Button';
 import { OptionRow } from '../../common/controls/OptionRow';
 import { PickerCard } from '../../common/controls/PickerCard';
@@ -9,12 +10,12 @@ import { QueryFallback } from '../../common/feedback/QueryFallback';
 import { Sheet } from '../../common/overlays/Sheet';
 
 /**
- * Chooses one of the records of `query`, or adds one and chooses it. `texts` is `{ label, choose,
+ * Chooses one of the records at `path`, or adds one and chooses it. `texts` is `{ label, choose,
  * add, none? }`, where `none` names the option that clears the choice. `getOptionProps(record)`
  * returns the props of its OptionRow.
  */
 export function RecordPickerCard({
-  query,
+  path,
   selectedId,
   onChange,
   error,
@@ -24,8 +25,9 @@ export function RecordPickerCard({
   renderSelection,
 }) {
   const [isOpen, setIsOpen] = useState(false);
+  const query = useOwnedRecords(path);
   const records = query.data?.items ?? [];
-  const openForm = useAddRecord({ formRouteName, records, onAdded: onChange });
+  const openForm = useAddRecord({ path, formRouteName, onAdded: onChange });
   const selectedRecord = records.find(({ id }) => id === selectedId);
   const isEmpty = query.data?.items.length === 0;
 

@@ -1,26 +1,34 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { getCachedRecordIds } from './useOwnedRecords';
 
 /**
- * Returns a function that opens the form at `formRouteName`. When the form closes with a record
- * that was not among `records`, `onAdded` receives its ID.
+ * Returns a function that opens the form at `formRouteName`. When that form closes after adding a
+ * record at `path`, `onAdded` receives its ID.
  */
-export function useAddRecord({ formRouteName, records, onAdded }) {
+export function useAddRecord({ path, formRouteName, onAdded }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const previousIdsRef = useRef(null);
+  const queryClient = useQueryClient();
+  const previousIdsRef = useRef(undefined);
 
   useEffect(() => {
-    // `isFocused` can still be true in the render that follows opening the form.
-    if (!isFocused || !navigation.isFocused()) return;
-    const previousIds = previousIdsRef.current;
-    previousIdsRef.current = null;
-    const addedRecord = previousIds && records.find(({ id }) => !previousIds.includes(id));
-    if (addedRecord) onAdded(addedRecord.id);
-  }, [isFocused, navigation, records, onAdded]);
+    function reportAddedRecord() {
+      const previousIds = previousIdsRef.current;
+      if (!previousIds) return;
+      previousIdsRef.current = undefined;
+      // Focus returns before the screen has rendered the new record, so this reads the cache.
+      const addedId = getCachedRecordIds(queryClient, path).findLast(
+        (id) => !previousIds.includes(id),
+      );
+      if (addedId) onAdded(addedId);
+    }
+
+    return navigation.addListener('focus', reportAddedRecord);
+  }, [navigation, queryClient, path, onAdded]);
 
   return function openForm() {
-    previousIdsRef.current = records.map(({ id }) => id);
+    previousIdsRef.current = getCachedRecordIds(queryClient, path);
     navigation.navigate(formRouteName);
   };
 }

@@ -26,6 +26,11 @@ export function hasOtherDefault(query, recordId) {
   return Boolean(query.data?.items.some(({ id, isDefault }) => isDefault && id !== recordId));
 }
 
+/** Returns the IDs of the cached list, or undefined before it has loaded. */
+export function getCachedRecordIds(queryClient, path) {
+  return queryClient.getQueryData(buildQueryKey(path, LIST_PARAMS))?.items.map(({ id }) => id);
+}
+
 /** Applies `updateRecords(records)` to the cached list, so a change shows before the refetch. */
 export function updateCachedRecords(queryClient, path, updateRecords) {
   queryClient.setQueryData(

@@ -76,6 +76,7 @@ export const FONT_FAMILIES = {
   500: 'Montserrat_500Medium',
   600: 'Montserrat_600SemiBold',
   800: 'Montserrat_800ExtraBold',
+  system: 'System',
 };
 
 /** The system font weights that look as heavy in Chinese as the Montserrat weights. */

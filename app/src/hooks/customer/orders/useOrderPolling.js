@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { buildQueryKey, buildQueryOptions, invalidatePaths } from '../../../api/queryOptions';
 import { POLL_INTERVAL_MS } from '../../../constants/timing';
+import { usePagedQuery } from '../../common/usePagedQuery';
 import { ORDER_SUMMARY_META, ORDER_SUMMARY_PATH } from './useOrderSummary';
 
 function getPollInterval({ state }) {
@@ -27,6 +28,9 @@ export function useOrderPolling() {
     meta: ORDER_SUMMARY_META,
     refetchInterval: getPollInterval,
   });
+
+  // Keeps the saved list current before the Orders tab mounts, so it holds new orders offline.
+  usePagedQuery('/orders', { enabled: summary?.openOrders.length > 0 });
 
   // A poll that returns equal data keeps the identity of `summary`.
   const previousSummaryRef = useRef(summary);

@@ -17,18 +17,14 @@ import { useOrders } from '../../../hooks/customer/orders/useOrders';
 import { useReorder } from '../../../hooks/customer/orders/useReorder';
 import { useUpdatedOrderIds } from '../../../hooks/customer/orders/useUpdatedOrderIds';
 
-export function OrdersScreen({ navigation, route }) {
+export function OrdersScreen({ navigation }) {
   const { t } = useTranslation();
-  const tab = route.params?.tab ?? 'All';
+  const [tab, setTab] = useState('All');
   const [searchText, setSearchText] = useState('');
   const { query, summary, isSearching } = useOrders({ tab, searchText });
   const updatedOrderIds = useUpdatedOrderIds(summary);
   const cancellation = useCancelOrder();
   const reorder = useReorder();
-
-  function selectTab(selectedTab) {
-    navigation.setParams({ tab: selectedTab });
-  }
 
   function renderOrder({ item: order }) {
     return (
@@ -63,7 +59,7 @@ export function OrdersScreen({ navigation, route }) {
       header={
         <OrdersHeader
           tab={tab}
-          onTabChange={selectTab}
+          onTabChange={setTab}
           counts={summary?.counts}
           searchText={searchText}
           onSearchTextChange={setSearchText}
@@ -75,11 +71,7 @@ export function OrdersScreen({ navigation, route }) {
         query={query}
         renderItem={renderOrder}
         emptyState={
-          <OrdersEmptyState
-            tab={tab}
-            isSearching={isSearching}
-            onSearchAll={() => selectTab('All')}
-          />
+          <OrdersEmptyState tab={tab} isSearching={isSearching} onSearchAll={() => setTab('All')} />
         }
       />
     </Screen>

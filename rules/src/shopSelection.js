@@ -29,6 +29,12 @@ export function selectShopsToDisplay(shops, { city, position }) {
   };
 }
 
+/** Keeps `maxCount` of `shops`: first those that `selectShopsToDisplay` selects, in its order. */
+export function truncateShops(shops, { city, position }, maxCount) {
+  const displayedShops = selectShopsToDisplay(shops, { city, position }).shops;
+  return [...new Set([...displayedShops, ...shops])].slice(0, maxCount);
+}
+
 /**
  * Returns the `shops` that can pick up a parcel at the address `sender`, nearest first. Each has a
  * `distanceKm` from the address's pin. Without a pin it is null, and the city's center sets the order.

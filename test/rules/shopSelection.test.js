@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { calculateDistanceKm } from '@milepost/rules/distance';
 import { findCity } from '@milepost/rules/regions';
-import { listParcelShops, selectShopsToDisplay } from '@milepost/rules/shopSelection';
+import {
+  listParcelShops,
+  selectShopsToDisplay,
+  truncateShops,
+} from '@milepost/rules/shopSelection';
 import fc from 'fast-check';
 
 const city = findCity('440300');
@@ -65,6 +69,11 @@ test('a city with shops always displays some, all inside the map area', () => {
     ),
     { seed: 1 },
   );
+});
+
+test('a truncated list keeps the first displayed shops', () => {
+  const savedShops = truncateShops(shops, { city, position: NANSHAN }, 2);
+  assert.deepEqual(listIds(savedShops), ['near', 'border']);
 });
 
 test('parcel shops are those of the sender’s city that take parcels, nearest to the pin first', () => {

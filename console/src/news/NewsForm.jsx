@@ -12,6 +12,12 @@ import { useSaveNews, useUploadCover } from './queries';
 import { TimingCard } from './TimingCard';
 import { useNewsForm } from './useNewsForm';
 
+/** Enter in an input would otherwise publish an unfinished item. */
+function preventImplicitSubmit(event) {
+  const isTextInput = event.target.matches('input:not([type="file"])');
+  if (event.key === 'Enter' && isTextInput) event.preventDefault();
+}
+
 /** Edits `news`, or writes a new item without it. */
 export function NewsForm({ news }) {
   const { t } = useTranslation();
@@ -34,7 +40,12 @@ export function NewsForm({ news }) {
 
   return (
     <>
-      <form className="stack" noValidate onSubmit={handleSubmit(submitNews)}>
+      <form
+        className="stack"
+        noValidate
+        onKeyDown={preventImplicitSubmit}
+        onSubmit={handleSubmit(submitNews)}
+      >
         <PageHeader
           title={news ? t('news.editTitle') : t('news.write')}
           subtitle={t('news.subtitle')}

@@ -5,11 +5,6 @@ import { QueryBoundary } from '../components/QueryBoundary';
 import { OfferMatches } from './OfferMatches';
 import { useCityOffers } from './queries';
 
-/** Enter in the search box would otherwise submit the news form. */
-function preventImplicitSubmit(event) {
-  if (event.key === 'Enter') event.preventDefault();
-}
-
 export function OfferSearch({ cityCodes, onSelect }) {
   const { t, i18n } = useTranslation();
   const [cityCode, setCityCode] = useState(cityCodes[0]);
@@ -35,7 +30,6 @@ export function OfferSearch({ cityCodes, onSelect }) {
         placeholder={t('news.link.search')}
         value={searchText}
         onChange={(event) => setSearchText(event.target.value)}
-        onKeyDown={preventImplicitSubmit}
       />
       <QueryBoundary query={offersQuery}>
         {(offerList) => (

@@ -39,6 +39,12 @@ label[for] {
   }
 }
 
+.field > select {
+  appearance: none;
+  background: conic-gradient(from -45deg at bottom, var(--text-secondary) 90deg, transparent 0)
+    right 16px center / 12px 6px no-repeat var(--surface);
+}
+
 textarea {
   resize: vertical;
 }

@@ -195,6 +195,9 @@
 }
 
 .offer-matches {
+  padding: 4px;
+  border: 1px dashed var(--line);
+  border-radius: var(--radius-tile);
   max-height: 240px;
   overflow-y: auto;
 }

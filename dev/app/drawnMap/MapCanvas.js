@@ -21,7 +21,7 @@ const PIN = 'M0 0C-5 -10 -14 -16 -14 -26A14 14 0 1 1 14 -26C14 -16 5 -10 0 0Z';
 export function MapCanvas({ projection, userPosition, pin }) {
   const patternId = useId();
   const { pixelsPerKm, getPixel } = projection;
-  const scale = 0.6 * 3 ** ((Math.log(pixelsPerKm) / Math.log(3)) % 1);
+  const scale = 0.55 * 2 ** (Math.log2(pixelsPerKm) % 1);
   const tileSize = TILE_SIZE * scale;
   const origin = getPixel({ lat: 0, lng: 0 });
 

@@ -1,4 +1,4 @@
-import { selectShopsToDisplay } from '@milepost/rules/shopSelection';
+import { truncateShops } from '@milepost/rules/shopSelection';
 import { fetchCityList } from '../../../api/fetchCityList';
 import { useApiQuery } from '../../common/useApiQuery';
 import { useBrowsingCity } from '../city/useBrowsingCity';
@@ -10,10 +10,8 @@ export function useCityShops(city) {
 
   function truncateData(data, maxRowCount) {
     if (data.items.length <= maxRowCount) return data;
-    const displayedShops = selectShopsToDisplay(data.items, { city, position }).shops;
-    const items = [...new Set([...displayedShops, ...data.items])].slice(0, maxRowCount);
     // Without its ETag, the truncated copy is replaced in full by the next fetch.
-    return { items };
+    return { items: truncateShops(data.items, { city, position }, maxRowCount) };
   }
 
   return useApiQuery('/shops', {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components/common/controls/SubmitButton';
+import { IconLine } from '../../../components/common/display/IconLine';
 import { Notice } from '../../../components/common/feedback/Notice';
+import { Card } from '../../../components/common/layout/Card';
 import { Header } from '../../../components/common/layout/Header';
 import { Screen } from '../../../components/common/layout/Screen';
 import { ScrollBody } from '../../../components/common/layout/ScrollBody';
@@ -55,7 +57,10 @@ export function MailingScreen() {
           shops={parcelShops}
         />
         <ParcelCard control={form.control} />
-        <Notice tone="gray" icon="wallet-outline" message={t('mailing.terms')} />
+        <Card>
+          <IconLine icon="wallet-outline" text={t('mailing.terms')} />
+          <IconLine icon="call-outline" text={t('checkout.phoneShared')} />
+        </Card>
       </ScrollBody>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { PreparedStatementClient } from './preparedStatements.js';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 // The system default would leave a query waiting for two hours on a database host that has gone.
 const KEEP_ALIVE_DELAY_MS = 10_000;

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '40%',
+    maxWidth: '37%',
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.surfaceMuted,

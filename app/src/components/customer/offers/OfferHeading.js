@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { COLORS, SPACING } from '../../../constants/theme';
 import { AppText } from '../../common/display/AppText';
 import { RatingLine } from '../../common/display/RatingLine';
 import { Row } from '../../common/layout/Row';
@@ -12,11 +12,9 @@ export function OfferHeading({ offer, valueText }) {
         <AppText role="heading" variant="title">
           {offer.title}
         </AppText>
-        <View style={styles.pill}>
-          <AppText variant="price" color={COLORS.accent}>
-            {valueText}
-          </AppText>
-        </View>
+        <AppText variant="priceLarge" color={COLORS.accent} style={styles.value}>
+          {valueText}
+        </AppText>
       </Row>
       <RatingLine shop={offer.shop} detail={offer.shop.name} />
     </View>
@@ -25,11 +23,5 @@ export function OfferHeading({ offer, valueText }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  pill: {
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: COLORS.accentTint,
-  },
+  value: { maxWidth: '100%' },
 });

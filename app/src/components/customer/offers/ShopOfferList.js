@@ -2,36 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { useCouponPricing } from '../../../hooks/customer/offers/useCouponPricing';
 import { useShopOffers } from '../../../hooks/customer/offers/useShopOffers';
 import { EmptyState } from '../../common/feedback/EmptyState';
-import { getUsableData } from '../../common/feedback/QueryBoundary';
-import { QueryFallback } from '../../common/feedback/QueryFallback';
-import { QueryList } from '../../common/layout/QueryList';
-import { ScrollBody } from '../../common/layout/ScrollBody';
+import { QueryListWithHeader } from '../../common/layout/QueryListWithHeader';
 import { OfferRow } from './OfferRow';
 
 /** One shop's offers. `ListHeaderComponent` is an element, which also shows while they load. */
 export function ShopOfferList({ shopId, ListHeaderComponent }) {
   const { t } = useTranslation();
   const query = useShopOffers(shopId);
-  const offerList = getUsableData(query);
-  const getCouponPriceCents = useCouponPricing(offerList?.items);
-
-  if (!offerList) {
-    return (
-      <ScrollBody>
-        {ListHeaderComponent}
-        <QueryFallback query={query} />
-      </ScrollBody>
-    );
-  }
+  const getCouponPriceCents = useCouponPricing(query.data?.items);
 
   return (
-    <QueryList
+    <QueryListWithHeader
       query={query}
       ListHeaderComponent={ListHeaderComponent}
       renderItem={({ item }) => (
         <OfferRow
           offer={item}
-          shop={offerList.shops[0]}
+          shop={query.data.shops[0]}
           couponPriceCents={getCouponPriceCents(item)}
         />
       )}

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { QueryList } from '../../../components/common/layout/QueryList';
+import { QueryListWithHeader } from '../../../components/common/layout/QueryListWithHeader';
 import { Screen } from '../../../components/common/layout/Screen';
 import { CityGate } from '../../../components/customer/city/CityGate';
 import { NoOffersState } from '../../../components/customer/offers/NoOffersState';
@@ -47,7 +47,7 @@ export function OfferListScreen({ route }) {
   return (
     <Screen query={query} header={<OfferListHeader filters={filters} onChange={updateFilters} />}>
       <CityGate>
-        <QueryList
+        <QueryListWithHeader
           ref={listRef}
           query={query}
           items={offers}

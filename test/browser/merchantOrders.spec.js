@@ -87,6 +87,23 @@ test('a used code says when it was used, in China time', async ({ testServer, op
   await expect(page.getByRole('status')).toContainText(expectedTime);
 });
 
+test('the second tap of a double tap does not accept the next order', async ({
+  testServer,
+  openApp,
+}) => {
+  const { merchant, customer, product, car } = await createPendingOrderFixture(testServer);
+  await placeOrder(customer, product, { carId: car.id });
+  const page = await openMerchantOrders(openApp, merchant);
+  await expect(getButton(page, 'Accept')).toHaveCount(2);
+
+  await getButton(page, 'Accept').evaluateAll((buttons) =>
+    buttons.forEach((button) => button.click()),
+  );
+
+  await expect(page.getByRole('tab', { name: 'Accepted 1' })).toBeVisible();
+  expect(await listOrders(customer)).toMatchObject([{ status: 'Pending' }, { status: 'Accepted' }]);
+});
+
 test('an order is rejected with a ready reason', async ({ testServer, openApp }) => {
   const { merchant, customer } = await createPendingOrderFixture(testServer);
   const page = await openMerchantOrders(openApp, merchant);

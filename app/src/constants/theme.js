@@ -103,6 +103,7 @@ export const TEXT_VARIANTS = {
   },
   price: { fontSize: 18, lineHeight: 24, weight: 800, isNumeric: true },
   priceLarge: { fontSize: 22, lineHeight: 28, weight: 800, isNumeric: true },
+  priceDisplay: { fontSize: 34, lineHeight: 44, weight: 800, isNumeric: true },
   priceSmall: { fontSize: 14, lineHeight: 20, weight: 800, isNumeric: true },
   code: { fontSize: 44, lineHeight: 54, weight: 800, letterSpacing: 3, isNumeric: true },
 };

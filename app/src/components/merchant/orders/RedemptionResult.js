@@ -25,12 +25,7 @@ export function RedemptionResult({ order, onRedeemAnother }) {
           <AppText variant="label" color={COLORS.onFillAccent}>
             {t('merchantOrders.toCollect')}
           </AppText>
-          <AppText
-            variant="priceLarge"
-            color={COLORS.onFill}
-            maxFontSizeMultiplier={1.2}
-            style={styles.figure}
-          >
+          <AppText variant="priceDisplay" color={COLORS.onFill} maxFontSizeMultiplier={1.2}>
             {formatCents(order.totalCents)}
           </AppText>
         </View>
@@ -49,5 +44,4 @@ export function RedemptionResult({ order, onRedeemAnother }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: SPACING.xl, backgroundColor: COLORS.darkFill },
   amount: { alignItems: 'center' },
-  figure: { fontSize: 34, lineHeight: 44 },
 });

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@milepost/rules/chinaTime';
+import sharp from 'sharp';
 import { expectSuccess } from '../support/apiClient.js';
 import { registerApprovedMerchant } from '../support/factories.js';
 import { fillNewProduct, getCatalogRow, pickPhotos } from './steps/merchant.js';
@@ -36,6 +37,21 @@ test('photos picked together are all saved', async ({ testServer, openApp }) => 
 
   const product = await saveDraftAfterUploads(page, merchant);
   expect(new Set(product.imageKeys).size).toBe(3);
+});
+
+test('a camera photo is resized before its upload', async ({ testServer, openApp }) => {
+  const merchant = await registerApprovedMerchant(testServer);
+  const page = await openApp({ account: merchant });
+  await fillNewProduct(page, { title: TITLE });
+  await pickPhotos(getButton(page, 'Camera, Images'), [{ width: 500, height: 2000 }]);
+  await expect(getByTestId(page, 'photo-tile')).toHaveCount(1);
+
+  const { imageKeys } = await saveDraftAfterUploads(page, merchant);
+  const jpegBuffer = await testServer.media.readPhoto(
+    { key: imageKeys[0], purpose: 'photo' },
+    'full',
+  );
+  expect(await sharp(jpegBuffer).metadata()).toMatchObject({ width: 400, height: 1600 });
 });
 
 test('a failed upload keeps the local copy and can be retried', async ({ testServer, openApp }) => {

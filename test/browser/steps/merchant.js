@@ -32,11 +32,11 @@ async function selectCategory(page, category) {
   await expect(getDialog(page)).toBeHidden();
 }
 
-/** Presses `libraryButton` and picks one generated JPEG for each `{ width, height }` of `sizes`. */
-export async function pickPhotos(libraryButton, sizes = [{ width: 64, height: 48 }]) {
+/** Presses `sourceButton` and picks one generated JPEG for each `{ width, height }` of `sizes`. */
+export async function pickPhotos(sourceButton, sizes = [{ width: 64, height: 48 }]) {
   const buffers = await Promise.all(sizes.map(createJpegBuffer));
-  const fileChooserPromise = libraryButton.page().waitForEvent('filechooser');
-  await libraryButton.click();
+  const fileChooserPromise = sourceButton.page().waitForEvent('filechooser');
+  await sourceButton.click();
   const fileChooser = await fileChooserPromise;
   await fileChooser.setFiles(
     buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),

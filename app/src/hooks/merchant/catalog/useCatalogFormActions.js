@@ -36,7 +36,7 @@ export function useCatalogFormActions({ itemType, item, form }) {
     }
     const saveValues = (values) =>
       saveMutation.mutate({ values, shouldPublish }, { onSuccess: handleSuccess });
-    form.handleSubmit(saveValues, showFirstFieldError)();
+    form.handleSubmit(saveValues, (errors) => showFirstFieldError(form, errors))();
   }
 
   async function deleteItem() {

@@ -105,6 +105,6 @@ export function useShopForm(shop) {
     form,
     isRegistration,
     isSaving: saveMutation.isPending,
-    submitForm: form.handleSubmit(saveShop, showFirstFieldError),
+    submitForm: form.handleSubmit(saveShop, (errors) => showFirstFieldError(form, errors)),
   };
 }

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme';
 import { useRefreshControl } from '../../../hooks/common/useRefreshControl';
 import { LoadingState } from '../feedback/LoadingState';
-import { QueryBoundary } from '../feedback/QueryBoundary';
+import { getUsableData, QueryBoundary } from '../feedback/QueryBoundary';
+import { QueryFallback } from '../feedback/QueryFallback';
+import { ScrollBody } from './ScrollBody';
 
 // Anchoring would keep a row that arrives at the top of the list out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -20,9 +22,9 @@ function RowSeparator() {
 /**
  * A recycling list of `query.data.items`, or of `items` derived from them, with loading, error and
  * empty states, pull to refresh and paging. Other props go to FlashList. Rows are recycled, so a row
- * must not keep state of its own.
+ * must not keep state of its own. `alwaysShowsHeader` renders the header element without data too.
  */
-export function QueryList({ query, items, emptyState, ...listProps }) {
+export function QueryList({ query, items, emptyState, alwaysShowsHeader, ...listProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query);
 
@@ -31,6 +33,15 @@ export function QueryList({ query, items, emptyState, ...listProps }) {
     // Fetching a page would cancel a refetch in progress and leave the loaded pages stale.
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     query.fetchNextPage();
+  }
+
+  if (alwaysShowsHeader && !getUsableData(query)) {
+    return (
+      <ScrollBody>
+        {listProps.ListHeaderComponent}
+        <QueryFallback query={query} />
+      </ScrollBody>
+    );
   }
 
   return (

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../hooks/common/usePagedQuery';
 import { EmptyState } from '../feedback/EmptyState';
-import { getUsableData } from '../feedback/QueryBoundary';
-import { QueryFallback } from '../feedback/QueryFallback';
 import { Card } from '../layout/Card';
 import { QueryList } from '../layout/QueryList';
-import { ScrollBody } from '../layout/ScrollBody';
 import { ReviewItem } from './ReviewItem';
 
 function renderReview({ item }) {
@@ -20,21 +17,12 @@ function renderReview({ item }) {
 export function ReviewList({ path, stars = null, ListHeaderComponent }) {
   const { t } = useTranslation();
   const query = usePagedQuery(path, { params: { stars } });
-
-  if (!getUsableData(query)) {
-    return (
-      <ScrollBody>
-        {ListHeaderComponent}
-        <QueryFallback query={query} />
-      </ScrollBody>
-    );
-  }
-
   return (
     <QueryList
       query={query}
       renderItem={renderReview}
       ListHeaderComponent={ListHeaderComponent}
+      alwaysShowsHeader
       emptyState={
         <EmptyState
           icon="star-outline"

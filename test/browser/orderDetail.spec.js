@@ -80,7 +80,9 @@ test('an open order follows the shop within 10 seconds', async ({ testServer, op
   await detailResponse;
 
   // The page's clock advances only in the steps below, whatever the machine's speed.
+  const pollResponse = page.waitForResponse('**/orders/summary');
   await page.clock.pauseAt(Date.now() + 60_000);
+  await (await pollResponse).finished();
   await page.clock.runFor(1000);
   await expect(getByTestId(page, 'order-status')).toContainText('Pending');
   await acceptOrder(merchant, order);

@@ -20,7 +20,7 @@ export function OpenOrderCard({ order }) {
       <Row>
         <OrderThumbnail order={order} />
         <TextColumn>
-          <AppText variant="subheading" numberOfLines={1}>
+          <AppText variant="subheading" numberOfLines={2}>
             {formatOrderTitle(order)}
           </AppText>
           <AppText variant="caption">{t(`orders.home.${order.status}`)}</AppText>

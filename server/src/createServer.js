@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { MAX_JSON_BODY_BYTES } from '@milepost/rules/limits';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { systemClock } from './clock.js';
 import { ApiError } from './http/ApiError.js';
@@ -46,12 +46,16 @@ export async function createServer({
     exposedHeaders: ['ETag', 'Retry-After'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
-  await server.register(helmet, {
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
     },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await registerOpenApi(server);
 
   server.get('/health', { schema: { summary: 'Check that the database answers' } }, async () => {

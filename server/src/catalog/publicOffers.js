@@ -2,6 +2,7 @@ import { getChinaDate } from '@milepost/rules/chinaTime';
 import { filterOffersByKind } from '@milepost/rules/offerFilters';
 import { sql } from 'kysely';
 import { buildJsonRow } from '../database/jsonColumns.js';
+import { createPlaceholder, definePreparedQuery } from '../database/preparedStatements.js';
 import { createNotFoundError } from '../http/ApiError.js';
 import { PUBLIC_SHOP_COLUMNS } from '../shops/publicShops.js';
 import { shopSummaryResponse } from '../shops/responses.js';
@@ -12,11 +13,14 @@ import {
   COUPON_OFFER_COLUMNS,
   PRODUCT_OFFER_COLUMNS,
 } from './offerRows.js';
-import { couponResponse } from './responses.js';
+import { couponResponse, productResponse } from './responses.js';
 import { isCouponListed, isCouponVisible, isProductListed } from './visibility.js';
 
 const SHOP_SUMMARY_COLUMNS = Object.keys(shopSummaryResponse.shape);
-const COUPON_COLUMNS = Object.keys(couponResponse.shape);
+const ITEM_COLUMNS = {
+  products: Object.keys(productResponse.shape),
+  coupons: Object.keys(couponResponse.shape),
+};
 
 /** Builds a JSON array of `jsonRow` for the outer shop's rows in `table` that meet `condition`. */
 function aggregateShopItems(table, jsonRow, condition) {
@@ -74,18 +78,39 @@ export async function listShopOffers(context, shopId) {
   return buildOfferList([shopRow]);
 }
 
-function selectItemWithShop(db, table, itemId) {
+function selectItemWithShop(db, table) {
   return db
     .selectFrom(table)
     .innerJoin('shops', 'shops.id', `${table}.shopId`)
-    .selectAll(table)
+    .select(ITEM_COLUMNS[table].map((column) => `${table}.${column}`))
     .select(buildJsonRow('shops', PUBLIC_SHOP_COLUMNS).as('shop'))
-    .where(`${table}.id`, '=', itemId)
+    .where(`${table}.id`, '=', createPlaceholder('itemId'))
     .where(isShopVisible());
 }
 
-function countClaims(userId) {
-  return sql`(select count(*) from user_coupons where coupon_id = coupons.id and user_id = ${userId})`;
+const MY_CLAIM_COUNT = sql`(
+  select count(*) from user_coupons
+  where coupon_id = coupons.id and user_id = ${createPlaceholder('userId')}
+)`;
+
+const selectProductDetail = definePreparedQuery('select_product_detail', (db) => {
+  const couponRow = buildJsonRow('coupons', ITEM_COLUMNS.coupons, { myClaimCount: MY_CLAIM_COUNT });
+  const isListed = isCouponListed(createPlaceholder('today'));
+  return selectItemWithShop(db, 'products')
+    .select(aggregateShopItems('coupons', couponRow, isListed).as('coupons'))
+    .where(isProductListed());
+});
+
+const selectCouponDetail = definePreparedQuery('select_coupon_detail', (db) =>
+  selectItemWithShop(db, 'coupons')
+    .select(MY_CLAIM_COUNT.as('myClaimCount'))
+    .where(isCouponVisible(createPlaceholder('today'))),
+);
+
+async function getItemDetail({ db, clock }, selectDetail, { userId, itemId }) {
+  const [item] = await selectDetail(db, { userId, itemId, today: getChinaDate(clock.now()) });
+  if (!item) throw createNotFoundError();
+  return item;
 }
 
 // Inside JSON, PostgreSQL formats a timestamp in its own time zone; the API always uses UTC.
@@ -98,19 +123,11 @@ function parseTimestamps(coupon) {
   };
 }
 
-export async function getProductDetail({ db, clock }, userId, productId) {
-  const today = getChinaDate(clock.now());
-  const couponRow = buildJsonRow('coupons', COUPON_COLUMNS, { myClaimCount: countClaims(userId) });
-  const product = await selectItemWithShop(db, 'products', productId)
-    .select(aggregateShopItems('coupons', couponRow, isCouponListed(today)).as('coupons'))
-    .where(isProductListed())
-    .executeTakeFirstOrThrow(createNotFoundError);
+export async function getProductDetail(context, userId, productId) {
+  const product = await getItemDetail(context, selectProductDetail, { userId, itemId: productId });
   return { ...product, coupons: product.coupons.map(parseTimestamps) };
 }
 
-export function getCouponDetail({ db, clock }, userId, couponId) {
-  return selectItemWithShop(db, 'coupons', couponId)
-    .select(countClaims(userId).as('myClaimCount'))
-    .where(isCouponVisible(getChinaDate(clock.now())))
-    .executeTakeFirstOrThrow(createNotFoundError);
+export function getCouponDetail(context, userId, couponId) {
+  return getItemDetail(context, selectCouponDetail, { userId, itemId: couponId });
 }

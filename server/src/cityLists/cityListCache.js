@@ -1,18 +1,18 @@
 import { getChinaDate, MINUTE_MS } from '@milepost/rules/chinaTime';
 import { LRUCache } from 'lru-cache';
+import { createPlaceholder, definePreparedQuery } from '../database/preparedStatements.js';
+import { createBuildQueue } from './buildQueue.js';
 import { compressBody } from './compressedBody.js';
 
 const MAX_CACHE_BYTES = 24 * 1024 * 1024;
 const MAX_CACHE_ENTRIES = 750;
 
-async function getListVersion(db, cityCode) {
-  const row = await db
+const selectListVersion = definePreparedQuery('select_list_version', (db) =>
+  db
     .selectFrom('cityListVersions')
     .select('version')
-    .where('cityCode', '=', cityCode)
-    .executeTakeFirst();
-  return row?.version;
-}
+    .where('cityCode', '=', createPlaceholder('cityCode')),
+);
 
 /**
  * Creates a cache of compressed city lists. Its keys hold the city's version, which database
@@ -20,6 +20,7 @@ async function getListVersion(db, cityCode) {
  * so the TTL bounds their staleness.
  */
 export function createCityListCache({ db, clock }) {
+  const enqueueBuild = createBuildQueue();
   const cache = new LRUCache({
     max: MAX_CACHE_ENTRIES,
     maxSize: MAX_CACHE_BYTES,
@@ -29,17 +30,18 @@ export function createCityListCache({ db, clock }) {
     perf: { now: () => clock.now().getTime() },
     // An entry evicted while it is being built must still answer the requests that wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _staleBody, { context: buildList }) =>
-      compressBody(await buildList()),
+    fetchMethod: (_key, _staleBody, { context: { listKey, buildList } }) =>
+      enqueueBuild(listKey, async () => compressBody(await buildList())),
   });
 
   return {
     /** Returns the list's compressed body. Concurrent misses share one call of `buildList`. */
     async getBody({ listName, cityCode, buildList }) {
       // The version is read before the rows, so an entry is never older than its key.
-      const version = await getListVersion(db, cityCode);
-      const key = [listName, cityCode, version, getChinaDate(clock.now())].join('|');
-      return cache.fetch(key, { context: buildList });
+      const [versionRow] = await selectListVersion(db, { cityCode });
+      const listKey = `${listName}|${cityCode}`;
+      const key = [listKey, versionRow?.version, getChinaDate(clock.now())].join('|');
+      return cache.fetch(key, { context: { listKey, buildList } });
     },
   };
 }

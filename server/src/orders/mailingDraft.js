@@ -3,7 +3,15 @@ import { calculateOrderPrice } from '@milepost/rules/pricing';
 import { findDistrict } from '@milepost/rules/regions';
 import { hasMailingProduct } from '../catalog/visibility.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
-import { readAddressSnapshot, SHOP_SELECTIONS } from './snapshots.js';
+import { selectSnapshot, SHOP_SELECTIONS } from './snapshots.js';
+
+/** `field` is the request field that holds the ID in `selector`. */
+async function readAddressSnapshot(db, selector, field) {
+  const { snapshot } = await selectSnapshot(db, 'addresses', selector).executeTakeFirstOrThrow(
+    () => new ApiError('ORDER_ADDRESS_NOT_FOUND', { field }),
+  );
+  return snapshot;
+}
 
 async function readShopColumns(db, shopId, sender) {
   const { shopOwnerId, isShopVisible, shop, cityCode, acceptsParcels } = await db
@@ -27,8 +35,7 @@ export async function buildMailingDraft(db, { userId, input, now }) {
     throw new ApiError('PICKUP_SLOT_UNAVAILABLE', { field: 'pickupAt' });
   }
 
-  const readAddress = (field) =>
-    readAddressSnapshot(db, { userId, addressId: input[field], field });
+  const readAddress = (field) => readAddressSnapshot(db, { id: input[field], userId }, field);
   const sender = await readAddress('senderAddressId');
   const recipient = await readAddress('recipientAddressId');
   const shopColumns = await readShopColumns(db, shopId, sender);

@@ -2,58 +2,83 @@ import { getChinaDate } from '@milepost/rules/chinaTime';
 import { formatCents } from '@milepost/rules/money';
 import { acceptsCar, requiresAddress, requiresCar } from '@milepost/rules/orderRequirements';
 import { calculateOrderPrice, findCouponViolation } from '@milepost/rules/pricing';
-import { selectUserCoupons } from '../coupons/userCoupons.js';
+import { sql } from 'kysely';
+import { buildJsonRow } from '../database/jsonColumns.js';
 import { createPlaceholder, definePreparedQuery } from '../database/preparedStatements.js';
 import { ApiError, createNotFoundError } from '../http/ApiError.js';
-import { readAddressSnapshot, readCarSnapshot, SHOP_SELECTIONS } from './snapshots.js';
+import { selectSnapshot, SHOP_SELECTIONS } from './snapshots.js';
 
+const COUPON_COLUMNS = [
+  'shopId',
+  'title',
+  'type',
+  'value',
+  'minSpendCents',
+  'validFrom',
+  'validTo',
+];
+
+function selectClaim(db, { id, userId }) {
+  return db
+    .selectFrom('userCoupons')
+    .innerJoin('coupons', 'coupons.id', 'couponId')
+    .select(buildJsonRow('coupons', COUPON_COLUMNS, { state: sql.ref('state') }).as('claim'))
+    .where('userCoupons.id', '=', id)
+    .where('userCoupons.userId', '=', userId);
+}
+
+function createSelector(idName) {
+  return { id: createPlaceholder(idName), userId: createPlaceholder('userId') };
+}
+
+// The customer's `car`, `address` and `claim` come with the product, in one round trip.
 const selectProduct = definePreparedQuery('select_ordered_product', (db) =>
   db
     .selectFrom('products')
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(['shopId', 'title', 'kind', 'fulfilment', 'priceCents', 'imageKeys', 'stock'])
     .select(['products.status', ...SHOP_SELECTIONS])
+    .select([
+      selectSnapshot(db, 'cars', createSelector('carId')).as('car'),
+      selectSnapshot(db, 'addresses', createSelector('addressId')).as('address'),
+      selectClaim(db, createSelector('userCouponId')).as('claim'),
+    ])
     .where('products.id', '=', createPlaceholder('productId'))
     .where('products.status', '<>', 'Draft'),
 );
 
-async function readOrderableProduct(db, { productId, qty }) {
-  const [product] = await selectProduct(db, { productId });
-  if (!product) throw createNotFoundError();
+function assertOrderable(product, qty) {
   if (product.status !== 'Published' || !product.isShopVisible) {
     throw new ApiError('PRODUCT_UNAVAILABLE');
   }
   if (product.stock < qty) {
     throw new ApiError('NOT_ENOUGH_STOCK', { field: 'qty', details: { stock: product.stock } });
   }
-  return product;
 }
 
-async function readCarColumns(db, product, { userId, carId }) {
+function buildCarColumns(product, car, { carId }) {
   if (!carId) {
     if (requiresCar(product)) throw new ApiError('ORDER_CAR_REQUIRED', { field: 'carId' });
     return {};
   }
-  const car = await readCarSnapshot(db, { userId, carId });
+  if (!car) throw new ApiError('ORDER_CAR_NOT_FOUND', { field: 'carId' });
   return acceptsCar(product) ? { carId, car } : {};
 }
 
-async function readAddressColumns(db, product, { userId, addressId }) {
+function buildAddressColumns(product, address, { addressId }) {
   const field = 'addressId';
   if (!addressId) {
     if (requiresAddress(product)) throw new ApiError('ORDER_ADDRESS_REQUIRED', { field });
     return {};
   }
-  const address = await readAddressSnapshot(db, { userId, addressId, field });
+  if (!address) throw new ApiError('ORDER_ADDRESS_NOT_FOUND', { field });
   return requiresAddress(product) ? { addressId, address } : {};
 }
 
-async function readCouponColumns(db, { shopId, priceCents }, { userId, userCouponId, qty, today }) {
+function buildCouponColumns({ shopId, priceCents }, claim, { userCouponId, qty, today }) {
   if (!userCouponId) return {};
   const field = 'userCouponId';
-  const claim = await selectUserCoupons(db, userId, today)
-    .where('userCoupons.id', '=', userCouponId)
-    .executeTakeFirstOrThrow(() => new ApiError('COUPON_NOT_CLAIMED', { field }));
+  if (!claim) throw new ApiError('COUPON_NOT_CLAIMED', { field });
   if (claim.state === 'Used') throw new ApiError('COUPON_ALREADY_USED', { field });
 
   const violation = findCouponViolation(claim, { shopId, subtotalCents: priceCents * qty, today });
@@ -73,10 +98,14 @@ async function readCouponColumns(db, { shopId, priceCents }, { userId, userCoupo
 export async function buildProductDraft(db, { userId, input, now }) {
   const { productId, qty, expectedTotalCents } = input;
   const purchase = { ...input, userId, today: getChinaDate(now) };
-  const product = await readOrderableProduct(db, purchase);
-  const carColumns = await readCarColumns(db, product, purchase);
-  const addressColumns = await readAddressColumns(db, product, purchase);
-  const couponColumns = await readCouponColumns(db, product, purchase);
+  const [row] = await selectProduct(db, purchase);
+  if (!row) throw createNotFoundError();
+
+  const { car, address, claim, ...product } = row;
+  assertOrderable(product, qty);
+  const carColumns = buildCarColumns(product, car, purchase);
+  const addressColumns = buildAddressColumns(product, address, purchase);
+  const couponColumns = buildCouponColumns(product, claim, purchase);
 
   const { shopId, shopOwnerId, shop, title, kind, fulfilment, priceCents, imageKeys } = product;
   const price = calculateOrderPrice({ priceCents, qty, coupon: couponColumns.coupon });

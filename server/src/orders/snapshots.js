@@ -1,6 +1,5 @@
 // An order keeps its own copy of these records, which later edits and deletions leave unchanged.
 import { buildJsonRow } from '../database/jsonColumns.js';
-import { ApiError } from '../http/ApiError.js';
 import { isShopVisible } from '../shops/visibility.js';
 
 /** What a draft selects from `shops`. `shop` is the snapshot. */
@@ -10,21 +9,16 @@ export const SHOP_SELECTIONS = [
   buildJsonRow('shops', ['name', 'address', 'hours', 'phone']).as('shop'),
 ];
 
-export function readCarSnapshot(db, { userId, carId }) {
-  return db
-    .selectFrom('cars')
-    .select(['plate', 'brand', 'model'])
-    .where('id', '=', carId)
-    .where('ownerId', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('ORDER_CAR_NOT_FOUND', { field: 'carId' }));
-}
+const SNAPSHOT_COLUMNS = {
+  cars: ['plate', 'brand', 'model'],
+  addresses: ['contactName', 'contactPhone', 'regionCode', 'detail'],
+};
 
-/** `field` is the request field that holds `addressId`. */
-export function readAddressSnapshot(db, { userId, addressId, field }) {
+/** Selects the `snapshot` of one of the user's records. `table` is 'cars' or 'addresses'. */
+export function selectSnapshot(db, table, { id, userId }) {
   return db
-    .selectFrom('addresses')
-    .select(['contactName', 'contactPhone', 'regionCode', 'detail'])
-    .where('id', '=', addressId)
-    .where('ownerId', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('ORDER_ADDRESS_NOT_FOUND', { field }));
+    .selectFrom(table)
+    .select(buildJsonRow(table, SNAPSHOT_COLUMNS[table]).as('snapshot'))
+    .where(`${table}.id`, '=', id)
+    .where(`${table}.ownerId`, '=', userId);
 }

@@ -5,6 +5,8 @@ import { COUPONS, PRODUCTS } from './catalog.js';
 import { drawLicence, drawStorefront } from './pictures/motifs.js';
 import { uploadPicture } from './pictures/uploadPicture.js';
 
+const PRODUCT_PALETTE_NAMES = ['slate', 'sky', 'green', 'indigo', 'orange'];
+
 export async function submitDemoShop(merchant, { profile, paletteName }) {
   const serialNumber = merchant.phone.slice(-2);
   const areaCode = profile.cityCode === '440100' ? '020' : '0755';
@@ -25,9 +27,10 @@ export async function seedShop({ merchant, administrator, today }, demoShop) {
   );
 
   const products = [];
-  for (const productName of demoShop.productNames) {
+  const paletteNames = [...new Set([demoShop.paletteName, ...PRODUCT_PALETTE_NAMES])];
+  for (const [index, productName] of demoShop.productNames.entries()) {
     const { drawMotif, priceCents, ...product } = PRODUCTS[productName];
-    const imageKey = await uploadPicture(merchant, [drawMotif, demoShop.paletteName]);
+    const imageKey = await uploadPicture(merchant, [drawMotif, paletteNames[index]]);
     products.push(
       await publishProduct(merchant, {
         ...product,

@@ -11,6 +11,10 @@ const PALETTES = {
   pink: ['#ffdfee', '#f37fb7', '#be185d'],
   yellow: ['#fff4c7', '#f9c847', '#b45309'],
   slate: ['#e9edf3', '#9aa7ba', '#dc2626'],
+  deepOrange: ['#ff3d00', '#fb7a24', '#fff7ed'],
+  deepBlue: ['#0a6cff', '#1aa7f0', '#fde047'],
+  deepGreen: ['#00b383', '#12b886', '#04705a'],
+  deepIndigo: ['#5b4bff', '#7c83fa', '#4338ca'],
 };
 
 /** Draws `picture`, which is `[drawMotif, paletteName]`, uploads it as `account` and returns its key. */

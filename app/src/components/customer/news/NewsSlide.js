@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COLORS, GRADIENTS, SPACING } from '../../../constants/theme';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/display/AppText';
@@ -44,7 +44,13 @@ export function NewsSlide({ news }) {
       {news.coverKey ? (
         <>
           <RemoteImage mediaKey={news.coverKey} style={StyleSheet.absoluteFill} />
-          <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+          <LinearGradient
+            colors={[COLORS.scrim, COLORS.transparent]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            locations={[0.4, 0.8]}
+            style={StyleSheet.absoluteFill}
+          />
         </>
       ) : (
         <Icon
@@ -72,7 +78,6 @@ export function NewsSlide({ news }) {
 
 const styles = StyleSheet.create({
   slide: { flex: 1, gap: SPACING.xs, overflow: 'hidden', padding: 20 },
-  scrim: { backgroundColor: COLORS.scrim },
   watermark: { position: 'absolute', right: -12, bottom: -28, opacity: 0.22 },
-  title: { maxWidth: '78%' },
+  title: { maxWidth: '64%' },
 });

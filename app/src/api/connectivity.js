@@ -48,12 +48,10 @@ export function startConnectivityMonitor() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopReconnecting = startReconnecting();
 
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) setOnline(false);
-      else probeServerIfOffline();
-    }),
-  );
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) onlineManager.setOnline(false);
+    else probeServerIfOffline();
+  });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
     if (appState === 'active') probeServerIfOffline();
@@ -61,6 +59,7 @@ export function startConnectivityMonitor() {
 
   return () => {
     appStateSubscription.remove();
+    unsubscribeFromNetwork();
     stopReconnecting();
   };
 }

@@ -10,6 +10,7 @@ import {
   registerCustomer,
 } from '../support/factories.js';
 import { getHistoryEntries, getRecordCards } from './steps/cars.js';
+import { openOrderConfirm } from './steps/checkout.js';
 import { expect } from './support/fixtures.js';
 import { getBottomTab, getButton, getByTestId, getDialog, getInput } from './support/locators.js';
 import { testScreenAudit } from './support/screenAudit.js';
@@ -136,4 +137,19 @@ testScreenAudit('addresses', async ({ testServer, openApp, t, auditScreen }) => 
     getButton(page, new RegExp(`^${t('addresses.form.region')},`)),
     'address-region',
   );
+});
+
+testScreenAudit('car and address pickers', async ({ testServer, openApp, t, auditScreen }) => {
+  const customer = await registerCustomerWithCars(testServer);
+  await createAddress(customer);
+  const merchant = await registerApprovedMerchant(testServer);
+  const product = await publishProduct(merchant, { kind: 'insurance', fulfilment: 'delivered' });
+  const page = await openApp({ account: customer });
+  const { auditSheet } = createAuditSteps(page, { t, auditScreen });
+  await openOrderConfirm(page, product, t);
+  await auditSheet(
+    page.getByRole('button', { name: t('cars.picker.optionalLabel') }),
+    'car-picker',
+  );
+  await auditSheet(getButton(page, /Chen Mei/), 'address-picker');
 });

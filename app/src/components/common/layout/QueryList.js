@@ -4,9 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme';
 import { useRefreshControl } from '../../../hooks/common/useRefreshControl';
 import { LoadingState } from '../feedback/LoadingState';
-import { getUsableData, QueryBoundary } from '../feedback/QueryBoundary';
-import { QueryFallback } from '../feedback/QueryFallback';
-import { ScrollBody } from './ScrollBody';
+import { QueryBoundary } from '../feedback/QueryBoundary';
 
 // Anchoring would keep a row that arrives at the top of the list out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -22,9 +20,9 @@ function RowSeparator() {
 /**
  * A recycling list of `query.data.items`, or of `items` derived from them, with loading, error and
  * empty states, pull to refresh and paging. Other props go to FlashList. Rows are recycled, so a row
- * must not keep state of its own. `alwaysShowsHeader` renders the header element without data too.
+ * must not keep state of its own.
  */
-export function QueryList({ query, items, emptyState, alwaysShowsHeader, ...listProps }) {
+export function QueryList({ query, items, emptyState, ...listProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query);
 
@@ -33,15 +31,6 @@ export function QueryList({ query, items, emptyState, alwaysShowsHeader, ...list
     // Fetching a page would cancel a refetch in progress and leave the loaded pages stale.
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     query.fetchNextPage();
-  }
-
-  if (alwaysShowsHeader && !getUsableData(query)) {
-    return (
-      <ScrollBody>
-        {listProps.ListHeaderComponent}
-        <QueryFallback query={query} />
-      </ScrollBody>
-    );
   }
 
   return (

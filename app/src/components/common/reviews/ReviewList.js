@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../hooks/common/usePagedQuery';
 import { EmptyState } from '../feedback/EmptyState';
 import { Card } from '../layout/Card';
-import { QueryList } from '../layout/QueryList';
+import { QueryListWithHeader } from '../layout/QueryListWithHeader';
 import { ReviewItem } from './ReviewItem';
 
 function renderReview({ item }) {
@@ -18,11 +18,10 @@ export function ReviewList({ path, stars = null, ListHeaderComponent }) {
   const { t } = useTranslation();
   const query = usePagedQuery(path, { params: { stars } });
   return (
-    <QueryList
+    <QueryListWithHeader
       query={query}
       renderItem={renderReview}
       ListHeaderComponent={ListHeaderComponent}
-      alwaysShowsHeader
       emptyState={
         <EmptyState
           icon="star-outline"

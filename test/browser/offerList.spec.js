@@ -1,6 +1,8 @@
+import { addDaysToDate, getChinaDate } from '@milepost/rules/chinaTime';
 import { sql } from 'kysely';
 import { expectSuccess } from '../support/apiClient.js';
 import {
+  createCar,
   placeOrder,
   publishCoupon,
   publishProduct,
@@ -11,7 +13,7 @@ import {
 import { claimNewCoupon, createOrderFixture, insertCustomer } from '../support/orderFixtures.js';
 import { getOfferRow, getOfferRows, listOfferTitles } from './steps/offers.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getText } from './support/locators.js';
+import { getButton, getByTestId, getText } from './support/locators.js';
 import { disconnectServer, reconnectServer } from './support/network.js';
 
 const EAST_SHENZHEN_POSITION = { lat: 22.55, lng: 114.12 };
@@ -128,6 +130,16 @@ test('the Mailing category leads to the parcel form', async ({ testServer, openA
   await getButton(page, /^Send a parcel/).click();
 
   await expect(page.getByRole('heading', { name: 'Send a parcel' })).toBeVisible();
+});
+
+test('offers opened from a reminder name its car', async ({ testServer, openApp }) => {
+  const { customer } = await createOrderFixture(testServer, { kind: 'insurance' });
+  await createCar(customer, { insuranceEndDate: addDaysToDate(getChinaDate(Date.now()), 10) });
+  const page = await openApp({ account: customer });
+
+  await getButton(page, /粤B·12345 Insurance/).click();
+
+  await expect(getByTestId(page, 'selected-car')).toContainText('粤B·12345');
 });
 
 test('a row’s price skips a coupon that is used up', async ({ testServer, openApp }) => {

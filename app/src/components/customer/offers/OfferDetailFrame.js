@@ -7,8 +7,8 @@ import { Screen } from '../../common/layout/Screen';
 import { ScrollBody } from '../../common/layout/ScrollBody';
 import { HeroGallery } from './HeroGallery';
 
-// At this scroll offset, the hero's buttons have left the safe area.
-const HEADER_SCROLL_OFFSET = 56;
+// Past this scroll offset, the hero's buttons start to leave the safe area.
+const HEADER_SCROLL_OFFSET = SPACING.md;
 
 /**
  * The frame of an offer's page. `hero` holds the props of its HeroGallery; without it, the frame

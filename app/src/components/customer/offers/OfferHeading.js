@@ -12,7 +12,7 @@ export function OfferHeading({ offer, valueText }) {
         <AppText role="heading" variant="title">
           {offer.title}
         </AppText>
-        <AppText variant="priceLarge" color={COLORS.accent} style={styles.value}>
+        <AppText variant="title" color={COLORS.accent} style={styles.value}>
           {valueText}
         </AppText>
       </Row>

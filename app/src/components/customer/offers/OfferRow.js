@@ -1,5 +1,6 @@
 import { formatCents } from '@milepost/rules/money';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KIND_APPEARANCE } from '../../../constants/categories';
@@ -31,7 +32,7 @@ function describeCouponConditions(t, { minSpendCents, validFrom, validTo }) {
  * A product or coupon in a list; it opens the offer's page, passing `carId` on. `badge` holds the
  * props of an extra Badge, and `trailing` is a control for the top corner, such as a heart.
  */
-export function OfferRow({
+export const OfferRow = memo(function OfferRow({
   offer,
   shop,
   distanceKm = null,
@@ -85,7 +86,7 @@ export function OfferRow({
           )}
           <Row canWrap gap="xs">
             <AppText
-              variant="price"
+              variant={isCoupon ? 'heading' : 'price'}
               color={isDimmed ? COLORS.textSecondary : priceColor}
               style={styles.price}
             >
@@ -99,7 +100,7 @@ export function OfferRow({
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0 },

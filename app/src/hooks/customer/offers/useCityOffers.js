@@ -1,10 +1,15 @@
 import { arrangeCityOffers, truncateCityOffers } from '@milepost/rules/offerLists';
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { fetchCityList } from '../../../api/fetchCityList';
 import { useApiQuery } from '../../common/useApiQuery';
 import { useBrowsingCity } from '../city/useBrowsingCity';
 
 const NO_OFFERS = { shopsById: new Map(), offersBySort: { nearest: [], newest: [] } };
+
+// Memoized outside React, so that the offer list reuses the result computed for Home.
+const arrangeOffersOnce = lruMemoize((offerList, city, position) =>
+  arrangeCityOffers(offerList, { city, position }),
+);
 
 /** Returns the `query` of the browsed city's offers, with the result of `arrangeCityOffers`. */
 export function useCityOffers({ enabled = true } = {}) {
@@ -22,9 +27,6 @@ export function useCityOffers({ enabled = true } = {}) {
     },
   });
 
-  const arrangedOffers = useMemo(
-    () => (query.data ? arrangeCityOffers(query.data, { city, position }) : NO_OFFERS),
-    [query.data, city, position],
-  );
+  const arrangedOffers = query.data ? arrangeOffersOnce(query.data, city, position) : NO_OFFERS;
   return { query, ...arrangedOffers };
 }

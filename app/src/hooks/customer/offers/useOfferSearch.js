@@ -1,23 +1,17 @@
 import { filterOffersByKind } from '@milepost/rules/offerFilters';
 import { buildSearchIndex, searchOffers } from '@milepost/rules/offerLists';
-import { useDeferredValue, useMemo } from 'react';
-import { useCityOffers } from './useCityOffers';
+import { useMemo } from 'react';
 
-/** Returns the browsed city's `offers` that match the filters, in the order of `sort`. */
-export function useOfferSearch({ kind, sort, isSearching, searchText }) {
-  const { query, shopsById, offersBySort } = useCityOffers();
-  const deferredSearchText = useDeferredValue(searchText);
-
+/** Given the result of useCityOffers, returns the offers that match the filters, sorted by `sort`. */
+export function useOfferSearch({ query, offersBySort }, { kind, sort, isSearching, searchText }) {
   // The index is built when the search field opens, so that a keystroke only compares strings.
   const searchIndex = useMemo(
     () => (isSearching && query.data ? buildSearchIndex(query.data) : null),
     [isSearching, query.data],
   );
 
-  const offers = useMemo(() => {
+  return useMemo(() => {
     const kindOffers = filterOffersByKind(offersBySort[sort], kind);
-    return searchIndex ? searchOffers(kindOffers, searchIndex, deferredSearchText) : kindOffers;
-  }, [offersBySort, sort, kind, searchIndex, deferredSearchText]);
-
-  return { query, shopsById, offers };
+    return searchIndex ? searchOffers(kindOffers, searchIndex, searchText) : kindOffers;
+  }, [offersBySort, sort, kind, searchIndex, searchText]);
 }

@@ -11,7 +11,9 @@ CREATE TABLE products (
   status text NOT NULL DEFAULT 'Draft' CHECK (status IN ('Draft', 'Published', 'Delisted')),
   published_at timestamptz(3) CHECK ((published_at IS NULL) = (status = 'Draft')),
   created_at timestamptz(3) NOT NULL,
-  updated_at timestamptz(3) NOT NULL
+  updated_at timestamptz(3) NOT NULL,
+  idempotency_key text,
+  UNIQUE (shop_id, idempotency_key)
 ) WITH (fillfactor = 80);
 CREATE INDEX ON products (shop_id, created_at, id);
 CREATE INDEX ON products (shop_id, status, created_at, id);
@@ -31,7 +33,9 @@ CREATE TABLE coupons (
   status text NOT NULL DEFAULT 'Draft' CHECK (status IN ('Draft', 'Published', 'Delisted')),
   published_at timestamptz(3) CHECK ((published_at IS NULL) = (status = 'Draft')),
   created_at timestamptz(3) NOT NULL,
-  updated_at timestamptz(3) NOT NULL
+  updated_at timestamptz(3) NOT NULL,
+  idempotency_key text,
+  UNIQUE (shop_id, idempotency_key)
 );
 CREATE INDEX ON coupons (shop_id, created_at, id);
 CREATE INDEX ON coupons (shop_id, status, created_at, id);

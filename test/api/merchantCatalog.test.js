@@ -43,6 +43,22 @@ for (const [name, publishItem] of Object.entries({
     assert.deepEqual(items, [draft]);
   });
 
+  test(`simultaneous ${name} requests with one Idempotency-Key create one draft`, async () => {
+    const fields = await publishItem(merchant);
+    const sendRequest = () =>
+      expectSuccess(merchant.api.post(path, fields, { 'idempotency-key': 'repeated' }));
+    const [draft, replayedDraft] = await Promise.all([sendRequest(), sendRequest()]);
+    assert.deepEqual(replayedDraft, draft);
+  });
+
+  test(`an Idempotency-Key never returns another shop’s ${name}`, async () => {
+    const fields = await publishItem(merchant);
+    const headers = { 'idempotency-key': 'shared' };
+    const draft = await expectSuccess(merchant.api.post(path, fields, headers));
+    const otherDraft = await expectSuccess(otherMerchant.api.post(path, fields, headers));
+    assert.notEqual(otherDraft.id, draft.id);
+  });
+
   test(`a draft ${name} can be deleted`, async () => {
     const { id } = await createDraft(merchant);
     await expectSuccess(merchant.api.delete(`${path}/${id}`));

@@ -30,11 +30,16 @@ export function getItem({ db }, itemKey) {
   return selectItem(db, itemKey).executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** A repeated `fields.idempotencyKey` returns the item that the first request created. */
 export function createDraft({ db, clock }, { table, shopId }, fields) {
   const now = clock.now();
+  // The update changes nothing; unlike DO NOTHING, it returns the conflicting row.
   return db
     .insertInto(table)
     .values({ ...fields, shopId, createdAt: now, updatedAt: now })
+    .onConflict((conflict) =>
+      conflict.columns(['shopId', 'idempotencyKey']).doUpdateSet({ shopId }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
 }

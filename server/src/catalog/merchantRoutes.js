@@ -5,6 +5,7 @@ import { productChangesSchema, productSchema } from '@milepost/rules/schemas/pro
 import { z } from 'zod';
 import { requireShopId } from '../http/accessControl.js';
 import { idParamsSchema, noContentSchema } from '../http/commonSchemas.js';
+import { getIdempotencyKey, idempotencyHeadersSchema } from '../http/idempotency.js';
 import { definePage, pageQuerySchema } from '../http/pagination.js';
 import { deleteDraft, delistItem, getItem, listItems } from './catalogItems.js';
 import { createCoupon, publishCoupon, updateCoupon } from './merchantCoupons.js';
@@ -63,11 +64,14 @@ function registerResourceRoutes(api, context, resource) {
     schema: {
       summary: `Create a draft ${name}`,
       tags,
+      headers: idempotencyHeadersSchema,
       body: resource.createSchema,
       response: { 201: responseSchema },
     },
-    handler: async ({ actor, body }, reply) =>
-      reply.status(201).send(await resource.createItem(context, actor, body)),
+    handler: async (request, reply) => {
+      const fields = { ...request.body, idempotencyKey: getIdempotencyKey(request) };
+      return reply.status(201).send(await resource.createItem(context, request.actor, fields));
+    },
   });
 
   api.get(`${path}/:id`, {

@@ -34,7 +34,7 @@ function assertClaimable(coupon, today) {
 async function findReplayedClaim(userCouponsQuery, { couponId, idempotencyKey }) {
   if (!idempotencyKey) return undefined;
   const claim = await userCouponsQuery
-    .where('idempotencyKey', '=', idempotencyKey)
+    .where('userCoupons.idempotencyKey', '=', idempotencyKey)
     .executeTakeFirst();
   if (claim && claim.couponId !== couponId) {
     throw new ApiError('CLAIM_KEY_REUSED', {

@@ -3,6 +3,7 @@ import { MAX_JSON_BODY_BYTES } from '@milepost/rules/limits';
 import Fastify, { LogController } from 'fastify';
 import helmet from 'helmet';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { systemClock } from './clock.js';
 import { ApiError } from './http/ApiError.js';
 import { registerConsoleFiles } from './http/consoleFiles.js';
@@ -13,6 +14,10 @@ import { compileSerializer, compileValidator } from './http/schemaCompilers.js';
 import { registerApi } from './registerApi.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
+const HEALTH_SCHEMA = {
+  summary: 'Check that the database answers',
+  response: { 200: z.object({ status: z.string() }) },
+};
 
 /**
  * Builds the Fastify server without listening. `db` comes from `connectDatabase`, `media` from
@@ -58,7 +63,7 @@ export async function createServer({
   );
   await registerOpenApi(server);
 
-  server.get('/health', { schema: { summary: 'Check that the database answers' } }, async () => {
+  server.get('/health', { schema: HEALTH_SCHEMA }, async () => {
     await sql`select 1`.execute(db);
     return { status: 'ok' };
   });

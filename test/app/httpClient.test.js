@@ -71,3 +71,13 @@ test('a refresh that finishes after sign-out does not restore the session', asyn
 
   expect(selectUser(store.getState())).toBeNull();
 });
+
+test.each([
+  ['a web page', '<html>Down for maintenance</html>'],
+  ['truncated JSON', '{"items":[{"id":'],
+])('a 200 response that holds %s is rejected', async (_name, data) => {
+  store.dispatch(setSession(fixtures.customer));
+  adapterSpy.mockImplementationOnce(async (config) => ({ status: 200, data, config }));
+
+  await expect(api.get('/cars')).rejects.toMatchObject({ code: 'UNEXPECTED_RESPONSE' });
+});

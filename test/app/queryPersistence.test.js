@@ -93,3 +93,30 @@ test('opening the cache of another account deletes the previous one', async () =
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test.each(['{"queryKey":["news"],"da', 'null', '{}'])(
+  'the corrupt entry "%s" is deleted, and the others open',
+  async (json) => {
+    (await startClient()).setQueryData(['cars'], ['粤B12345']);
+    await AsyncStorage.setItem('query:1:first-account:["news"]', json);
+
+    const queryClient = await startClient();
+
+    expect(queryClient.getQueryData(['cars'])).toEqual(['粤B12345']);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['query:1:first-account:["cars"]']);
+  },
+);
+
+test('an unreadable cache opens empty', async () => {
+  (await startClient()).setQueryData(['cars'], ['粤B12345']);
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('SQLITE_CORRUPT'));
+
+  expect((await startClient()).getQueryCache().getAll()).toEqual([]);
+});
+
+test('the cache opens on a full disk', async () => {
+  (await startClient()).setQueryData(['cars'], ['粤B12345']);
+  AsyncStorage.multiRemove.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  expect((await startClient()).getQueryData(['cars'])).toEqual(['粤B12345']);
+});

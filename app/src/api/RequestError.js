@@ -21,6 +21,13 @@ export function createOfflineError() {
   return new RequestError({ code: 'OFFLINE', message: i18n.t('common.errors.offline') });
 }
 
+export function createUnexpectedResponseError() {
+  return new RequestError({
+    code: 'UNEXPECTED_RESPONSE',
+    message: i18n.t('common.errors.unexpected'),
+  });
+}
+
 export function convertAxiosError({ code, response }) {
   if (response?.data?.code) return new RequestError(response.data, response.status);
   if (TIMEOUT_ERROR_CODES.includes(code)) {
@@ -28,10 +35,7 @@ export function convertAxiosError({ code, response }) {
   }
   // A 5xx without the API's error body comes from a proxy that cannot reach the server.
   if (!response || response.status >= 500) return createOfflineError();
-  return new RequestError({
-    code: 'UNEXPECTED_RESPONSE',
-    message: i18n.t('common.errors.unexpected'),
-  });
+  return createUnexpectedResponseError();
 }
 
 /** Returns the text to display for any `error`, without exposing a programming error's message. */

@@ -14,8 +14,46 @@ async function listStorageKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_NAMESPACE));
 }
 
-export async function clearCacheStorage() {
-  await AsyncStorage.multiRemove(await listStorageKeys());
+/** The server holds the original of every entry, so a storage failure never stops the app. */
+function logStorageError(error) {
+  console.warn('AsyncStorage operation on the query cache failed:', error);
+}
+
+export function clearCacheStorage() {
+  return listStorageKeys()
+    .then((storageKeys) => AsyncStorage.multiRemove(storageKeys))
+    .catch(logStorageError);
+}
+
+/** Returns null when `json` is missing, truncated or not an entry. */
+function parseEntry(json) {
+  try {
+    const entry = JSON.parse(json);
+    return Array.isArray(entry.queryKey) ? entry : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Returns `{ storageKey, json, entry }` for each valid entry under `keyPrefix`, and deletes the rest. */
+async function loadRecords(keyPrefix) {
+  try {
+    const storageKeys = await listStorageKeys();
+    const pairs = await AsyncStorage.multiGet(
+      storageKeys.filter((key) => key.startsWith(keyPrefix)),
+    );
+    const records = pairs
+      .map(([storageKey, json]) => ({ storageKey, json, entry: parseEntry(json) }))
+      .filter((record) => record.entry !== null);
+    const validKeys = new Set(records.map((record) => record.storageKey));
+    const obsoleteKeys = storageKeys.filter((key) => !validKeys.has(key));
+    await AsyncStorage.multiRemove(obsoleteKeys).catch(logStorageError);
+    return records;
+  } catch (error) {
+    logStorageError(error);
+    await clearCacheStorage();
+    return [];
+  }
 }
 
 /**
@@ -24,11 +62,7 @@ export async function clearCacheStorage() {
  */
 export async function openCacheStorage(accountId) {
   const keyPrefix = `${KEY_NAMESPACE}${FORMAT_VERSION}:${accountId}:`;
-  const storageKeys = await listStorageKeys();
-  await AsyncStorage.multiRemove(storageKeys.filter((key) => !key.startsWith(keyPrefix)));
-  const storedPairs = await AsyncStorage.multiGet(
-    storageKeys.filter((key) => key.startsWith(keyPrefix)),
-  );
+  const records = await loadRecords(keyPrefix);
 
   const usageByKey = new Map();
   function recordUsage(storageKey, byteCount, { updatedAt, isPinned }) {
@@ -37,7 +71,7 @@ export async function openCacheStorage(accountId) {
 
   function removeKey(storageKey) {
     usageByKey.delete(storageKey);
-    return AsyncStorage.removeItem(storageKey);
+    AsyncStorage.removeItem(storageKey).catch(logStorageError);
   }
 
   function evictOldestEntries() {
@@ -51,14 +85,12 @@ export async function openCacheStorage(accountId) {
     }
   }
 
-  const entries = storedPairs.map(([storageKey, json]) => {
-    const entry = JSON.parse(json);
+  for (const { storageKey, json, entry } of records) {
     recordUsage(storageKey, countBytes(storageKey + json), entry);
-    return entry;
-  });
+  }
 
   return {
-    entries,
+    entries: records.map((record) => record.entry),
     removeEntry: (queryHash) => removeKey(keyPrefix + queryHash),
     /** Returns false, without saving, when `entry` exceeds MAX_ENTRY_BYTES. */
     saveEntry(queryHash, entry) {
@@ -68,7 +100,7 @@ export async function openCacheStorage(accountId) {
       if (byteCount > MAX_ENTRY_BYTES) return false;
 
       recordUsage(storageKey, byteCount, entry);
-      AsyncStorage.setItem(storageKey, json);
+      AsyncStorage.setItem(storageKey, json).catch(logStorageError);
       evictOldestEntries();
       return true;
     },

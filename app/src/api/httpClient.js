@@ -5,7 +5,7 @@ import { i18n } from '../locales/i18n';
 import { store } from '../store';
 import { endSession, setSession } from '../store/sessionSlice';
 import { showErrorToast } from '../utils/toasts';
-import { convertAxiosError, RequestError } from './RequestError';
+import { convertAxiosError, createUnexpectedResponseError, RequestError } from './RequestError';
 import { getApiUrl } from './serverUrl';
 
 /**
@@ -64,6 +64,9 @@ function prepareRequest(config) {
 
 function handleResponse(response) {
   assertSessionIsCurrent(response.config.session);
+  // axios leaves a body that is not JSON, such as a proxy's maintenance page, as a string.
+  const isUnparsed = typeof response.data === 'string' && response.data !== '';
+  if (isUnparsed) throw createUnexpectedResponseError();
   return response;
 }
 

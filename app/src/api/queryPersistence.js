@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@milepost/rules/chinaTime';
 
-export const MAX_SAVED_ROW_COUNT = 200;
+const MAX_SAVED_ROW_COUNT = 200;
 
 /**
  * Keeps the first `maxRowCount` rows of a paged list. A cut page loses its cursor, which would skip

@@ -9,8 +9,13 @@ import { ToastHost } from './ToastHost';
 const ANIMATION_MS = 200;
 const DISMISSAL_MS = ANIMATION_MS + 250;
 
-// iOS ignores a modal that is presented while another is being dismissed.
+// Until a dismissal ends, iOS ignores another presentation, and applies the dismissal of a parent
+// modal to its child instead, which leaves the parent covering the app.
 let dismissalEndTime = 0;
+
+function getRemainingDismissalMs() {
+  return Math.max(0, dismissalEndTime - performance.now());
+}
 
 /** The app's only use of react-native-modal. Screens use Sheet or `useConfirm`. */
 export function BottomModal({ isVisible, onClose, label, children }) {
@@ -21,14 +26,13 @@ export function BottomModal({ isVisible, onClose, label, children }) {
   useEffect(() => {
     if (!isVisible) return undefined;
     Keyboard.dismiss();
-    const timer = setTimeout(
-      () => setPhase('presented'),
-      Math.max(0, dismissalEndTime - Date.now()),
-    );
+    const timer = setTimeout(() => setPhase('presented'), getRemainingDismissalMs());
     return () => {
       clearTimeout(timer);
-      setPhase('dismissed');
-      dismissalEndTime = Date.now() + DISMISSAL_MS;
+      const delayMs = getRemainingDismissalMs();
+      if (delayMs > 0) setTimeout(() => setPhase('dismissed'), delayMs);
+      else setPhase('dismissed');
+      dismissalEndTime = performance.now() + delayMs + DISMISSAL_MS;
       restoreToast();
     };
   }, [isVisible]);
@@ -58,13 +62,17 @@ export function BottomModal({ isVisible, onClose, label, children }) {
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.panel,
+            { paddingBottom: insets.bottom },
+            !isVisible && styles.closingPanel,
+          ]}
         >
           {children}
         </View>
       </KeyboardAvoidingView>
       {/* A native modal covers the toast host of the screen below. */}
-      {isVisible && <ToastHost />}
+      {isVisible && <ToastHost onAction={onClose} />}
     </Modal>
   );
 }
@@ -78,4 +86,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.surface,
   },
+  // The second tap of a double tap would press whichever row has slid under the finger.
+  closingPanel: { pointerEvents: 'none' },
 });

@@ -9,6 +9,13 @@ import { COLORS, RADII, SHADOWS, SPACING } from '../constants/theme';
 /** Renders each tab from its screen's `icon` and `badgeCount` options. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
+
+  // useScrollToTop listens for tabPress.
+  function handleTabPress({ key, name, params }) {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name, params);
+  }
+
   return (
     <View
       testID="tab-bar"
@@ -24,7 +31,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => handleTabPress(route)}
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />

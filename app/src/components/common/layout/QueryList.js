@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme';
@@ -22,9 +24,12 @@ function RowSeparator() {
  * empty states, pull to refresh and paging. Other props go to FlashList. Rows are recycled, so a row
  * must not keep state of its own.
  */
-export function QueryList({ query, items, emptyState, ...listProps }) {
+export function QueryList({ query, items, emptyState, ref, ...listProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query);
+  const ownRef = useRef(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
 
   async function loadNextPage() {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -37,6 +42,7 @@ export function QueryList({ query, items, emptyState, ...listProps }) {
     <QueryBoundary query={query}>
       {(data) => (
         <FlashList
+          ref={listRef}
           data={items ?? data.items}
           keyExtractor={getItemId}
           ItemSeparatorComponent={RowSeparator}

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme';
@@ -7,8 +9,11 @@ import { useRefreshControl } from '../../../hooks/common/useRefreshControl';
 export function ScrollBody({ query, contentStyle, ...scrollViewProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query);
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[

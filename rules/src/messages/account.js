@@ -54,12 +54,12 @@ export const accountMessages = {
   ACCOUNT_HAS_OPEN_ORDERS: {
     status: 409,
     en: 'Complete or cancel your open orders before deleting the account',
-    zh: '您还有未完成的订单，请完成或取消后再注销账号',
+    zh: '你还有未完成的订单，请完成或取消后再注销账号',
   },
   ACCOUNT_HAS_OPEN_SHOP_ORDERS: {
     status: 409,
     en: 'Complete or reject your shop’s open orders before deleting the account',
-    zh: '您的门店还有未完成的订单，请处理完毕后再注销账号',
+    zh: '你的门店还有未完成的订单，请处理完毕后再注销账号',
   },
 };
 

@@ -14,7 +14,7 @@ export const orderMessages = {
   COUPON_NOT_CLAIMED: {
     status: 404,
     en: 'This coupon is not among your coupons',
-    zh: '您的账号下没有这张优惠券',
+    zh: '你的账号下没有这张优惠券',
   },
   COUPON_ALREADY_USED: {
     status: 409,
@@ -34,7 +34,7 @@ export const orderMessages = {
   COUPON_LIMIT_REACHED: {
     status: 409,
     en: 'You have already claimed this coupon (limit {perUserLimit} per person)',
-    zh: '您已领取过该优惠券，每人限领 {perUserLimit} 张',
+    zh: '你已领取过该优惠券，每人限领 {perUserLimit} 张',
   },
   CLAIM_KEY_REUSED: {
     status: 409,
@@ -138,7 +138,7 @@ export const orderMessages = {
   REVIEW_ALREADY_EXISTS: {
     status: 409,
     en: 'You have already reviewed this order',
-    zh: '您已评价过该订单',
+    zh: '你已评价过该订单',
   },
 };
 

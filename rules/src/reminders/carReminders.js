@@ -3,7 +3,7 @@ import { getNextInspection } from './inspection.js';
 import { getNextMaintenance } from './maintenance.js';
 
 export const DUE_SOON_DAYS = 30;
-export const DUE_SOON_KM = 500;
+const DUE_SOON_KM = 500;
 
 /** Returns the nearer limit on a common scale: 1 is the due-soon threshold, below 0 is overdue. */
 function getRemainingRatio({ remainingDays, remainingKm }) {

@@ -13,7 +13,7 @@ import { TEXT_LIMITS } from '../limits.js';
 import { normalizeIdentifier } from '../text.js';
 
 /** A change to any of these fields returns the shop to Submitted. */
-export const REVIEWED_SHOP_FIELDS = ['name', 'licenceNo', 'licencePhotoKey'];
+const REVIEWED_SHOP_FIELDS = ['name', 'licenceNo', 'licencePhotoKey'];
 
 /** Returns whether saving `changedFields`, a list of names, returns `shop` to Submitted. */
 export function requiresResubmission(shop, changedFields) {
@@ -39,7 +39,7 @@ export const licenceNoSchema = z
   })
   .describe('18 characters of the GB 32100 alphabet');
 
-export const shopFieldsSchema = z.object({
+const shopFieldsSchema = z.object({
   name: defineText(TEXT_LIMITS.name),
   category: z.enum(SHOP_CATEGORIES),
   cityCode: cityCodeSchema,

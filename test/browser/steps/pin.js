@@ -3,7 +3,7 @@ import { expect } from '../support/fixtures.js';
 import { getButton, getDialog, getInput } from '../support/locators.js';
 import { openMailing } from './mailing.js';
 
-export function openPinSheet(page) {
+function openPinSheet(page) {
   return getButton(page, /Set the pin$/).click();
 }
 

@@ -91,10 +91,11 @@ test('a licence number in use by another shop is flagged', async ({ page, testSe
   await expect(page.getByText('Another shop has the same licence number')).toBeVisible();
 });
 
-test('the private licence photo opens', async ({ page, testServer }) => {
+test('the private licence photo opens under its number', async ({ page, testServer }) => {
   const { shop } = await openQueue(page, testServer);
   await openRegistration(page, shop.name);
   await getButton(page, 'Business licence').click();
+  await expect(page.getByRole('dialog')).toHaveAccessibleName(/^Business licence · \w{18}$/);
   await expect(getDialog(page).getByRole('img')).toHaveJSProperty('naturalWidth', 64);
 });
 

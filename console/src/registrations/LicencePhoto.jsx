@@ -4,10 +4,12 @@ import { QueryBoundary } from '../components/QueryBoundary';
 import { Photo } from './Photo';
 import { useLicencePhoto } from './queries';
 
-export function LicencePhoto({ mediaKey }) {
+/** The full-size view shows `licenceNo`, for comparison with the photo. */
+export function LicencePhoto({ mediaKey, licenceNo }) {
   const { t } = useTranslation();
   const query = useLicencePhoto(mediaKey);
   const [url, setUrl] = useState(null);
+  const label = t('registrations.licencePhoto');
 
   useEffect(() => {
     if (!query.data) return undefined;
@@ -21,7 +23,7 @@ export function LicencePhoto({ mediaKey }) {
 
   return (
     <QueryBoundary query={query}>
-      {() => <Photo label={t('registrations.licencePhoto')} url={url} />}
+      {() => <Photo label={label} dialogTitle={`${label} · ${licenceNo}`} url={url} />}
     </QueryBoundary>
   );
 }

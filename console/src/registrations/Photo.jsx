@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../components/Dialog';
 
-/** A captioned thumbnail that opens the photo at full size. */
-export function Photo({ label, url, thumbnailUrl = url }) {
+/** A captioned thumbnail that opens the photo at full size, under `dialogTitle`. */
+export function Photo({ label, dialogTitle = label, url, thumbnailUrl = url }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -13,7 +13,7 @@ export function Photo({ label, url, thumbnailUrl = url }) {
         <small>{label}</small>
       </button>
       {isOpen && (
-        <Dialog title={label} className="photo-dialog" onClose={() => setIsOpen(false)}>
+        <Dialog title={dialogTitle} className="photo-dialog" onClose={() => setIsOpen(false)}>
           <img src={url} alt={label} />
           <div className="actions">
             <button type="button" className="button" onClick={() => setIsOpen(false)}>

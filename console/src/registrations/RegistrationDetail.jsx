@@ -26,7 +26,7 @@ export function RegistrationDetail({ shopId }) {
           <ShopDetails shop={shop} />
           <h3>{t('registrations.photos')}</h3>
           <div className="photos">
-            <LicencePhoto mediaKey={shop.licencePhotoKey} />
+            <LicencePhoto mediaKey={shop.licencePhotoKey} licenceNo={shop.licenceNo} />
             {shop.photoKeys.map((mediaKey, index) => (
               <Photo
                 key={mediaKey}

@@ -1,7 +1,12 @@
 import { HOUR_MS } from '@milepost/rules/chinaTime';
 import sharp from 'sharp';
 import { expectSuccess } from '../support/apiClient.js';
-import { registerApprovedMerchant } from '../support/factories.js';
+import {
+  createJpegBuffer,
+  registerAccount,
+  registerApprovedMerchant,
+} from '../support/factories.js';
+import { PERSISTED_STATE_KEY } from '../support/persistedState.js';
 import { fillNewProduct, getCatalogRow, pickPhotos } from './steps/merchant.js';
 import { expect, test } from './support/fixtures.js';
 import { getBottomTab, getButton, getByTestId, getToast } from './support/locators.js';
@@ -22,6 +27,25 @@ async function saveDraftAfterUploads(page, merchant) {
   await expect(getCatalogRow(page, TITLE)).toBeVisible();
   const { items } = await expectSuccess(merchant.api.get('/merchant/products'));
   return items[0];
+}
+
+/**
+ * Restarts the app during the upload of a licence photo, and reopens the registration. A browser's
+ * blob URL does not outlive a reload as a phone's file does, so `fileUri` replaces it in the draft.
+ */
+async function restartDuringUpload(page, fileUri) {
+  await getButton(page, 'Register your shop').click();
+  await page.route(UPLOAD_URL_PATTERN, () => {}, { times: 1 });
+  const uploadPromise = page.waitForRequest(UPLOAD_URL_PATTERN);
+  await pickPhotos(getButton(page, 'Library, Licence photo'));
+  await uploadPromise;
+  await page.waitForFunction((key) => localStorage[key].includes('blob:'), PERSISTED_STATE_KEY);
+  await page.addInitScript(
+    ([key, uri]) => (localStorage[key] = localStorage[key].replace(/blob:[^\\]+/, uri)),
+    [PERSISTED_STATE_KEY, fileUri],
+  );
+  await page.reload();
+  await getButton(page, 'Register your shop').click();
 }
 
 test('photos picked together are all saved', async ({ testServer, openApp }) => {
@@ -66,6 +90,27 @@ test('a failed upload keeps the local copy and can be retried', async ({ testSer
   await getButton(page, 'Retry uploading photo 1').click();
   const product = await saveDraftAfterUploads(page, merchant);
   expect(product.imageKeys).toHaveLength(1);
+});
+
+test('an upload interrupted by a restart resumes', async ({ testServer, openApp }) => {
+  const page = await openApp({ account: await registerAccount(testServer, 'merchant') });
+  const jpegBuffer = await createJpegBuffer();
+  await restartDuringUpload(page, `data:image/jpeg;base64,${jpegBuffer.toString('base64')}`);
+
+  await expect
+    .poll(() => testServer.db.selectFrom('media').select('purpose').execute())
+    .toEqual([{ purpose: 'licence' }]);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+});
+
+test('a photo whose file is gone after a restart asks for another', async ({
+  testServer,
+  openApp,
+}) => {
+  const page = await openApp({ account: await registerAccount(testServer, 'merchant') });
+  await restartDuringUpload(page, 'blob:deleted');
+
+  await expect(getToast(page)).toContainText('Couldn’t open that photo. Please choose another.');
 });
 
 test('saving names an unfinished upload', async ({ testServer, openApp }) => {

@@ -9,8 +9,8 @@ import { Field } from '../../common/fields/Field';
 import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoTile } from './PhotoTile';
 
-function createLocalPhoto({ uri, width, height }) {
-  return { key: null, localId: randomUUID(), uri, width, height };
+function createLocalPhoto({ uri }) {
+  return { key: null, localId: randomUUID(), uri };
 }
 
 function getPhotoId(photo) {

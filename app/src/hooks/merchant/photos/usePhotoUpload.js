@@ -27,7 +27,7 @@ export function usePhotoUpload({ photo, purpose, onUploaded }) {
 
   const uploadPhoto = useEffectEvent(async (signal) => {
     try {
-      const filePart = await createFilePart(await resizeToJpeg(photo));
+      const filePart = await createFilePart(await resizeToJpeg(photo.uri));
       const { key } = await postPhoto(filePart, {
         params: { purpose },
         signal,

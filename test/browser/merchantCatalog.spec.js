@@ -24,6 +24,7 @@ import {
   getText,
   getToast,
 } from './support/locators.js';
+import { dropNextReply } from './support/network.js';
 
 const TITLE = 'Ceramic coating';
 
@@ -99,6 +100,61 @@ test('a retry after a failed publish creates no second product', async ({
   await expect(getCatalogRow(page, TITLE)).toBeVisible();
   const { items } = await expectSuccess(merchant.api.get('/merchant/products'));
   expect(items.map((item) => item.status)).toEqual(['Published']);
+});
+
+test('a retry after a lost reply saves one draft, with the latest edits', async ({
+  testServer,
+  openApp,
+}) => {
+  const merchant = await registerApprovedMerchant(testServer);
+  const page = await openApp({ account: merchant });
+  await fillNewProduct(page, { title: TITLE, stock: '2' });
+  await dropNextReply(page, '/merchant/products');
+  await getButton(page, 'Save draft').click();
+  await expect(getToast(page)).toContainText('No connection');
+
+  await getInput(page, 'Stock').fill('8');
+  await getButton(page, 'Save draft').click();
+  await expect(getCatalogRow(page, TITLE)).toBeVisible();
+  const { items } = await expectSuccess(merchant.api.get('/merchant/products'));
+  expect(items).toMatchObject([{ status: 'Draft', stock: 8 }]);
+});
+
+test('the second tap of a double tap does not publish the next draft', async ({
+  testServer,
+  openApp,
+}) => {
+  const merchant = await registerApprovedMerchant(testServer);
+  const product = await publishProduct(merchant);
+  for (const title of ['Wax', 'Polish']) {
+    await expectSuccess(merchant.api.post('/merchant/products', { ...product, title }));
+  }
+  const page = await openApp({ account: merchant });
+  await getBottomTab(page, 'Catalog').click();
+  await selectTab(page, 'Draft');
+  // A frozen clock makes the two taps a double tap at any machine speed.
+  await page.evaluate(() => {
+    const frozenTime = performance.now();
+    performance.now = () => frozenTime;
+  });
+
+  await getButton(page, 'Publish, Polish').click();
+  await expect(getCatalogRow(page, 'Polish')).toBeHidden();
+  await getButton(page, 'Publish, Wax').click();
+
+  await selectTab(page, 'Published');
+  await expect(getCatalogRow(page, 'Polish')).toBeVisible();
+  const { items } = await expectSuccess(merchant.api.get('/merchant/products?status=Draft'));
+  expect(items).toMatchObject([{ title: 'Wax' }]);
+});
+
+test('the filters survive a visit to another tab', async ({ testServer, openApp }) => {
+  const page = await openApp({ account: await registerApprovedMerchant(testServer) });
+  await openCoupons(page);
+
+  await getBottomTab(page, 'Orders').click();
+  await getBottomTab(page, 'Catalog').click();
+  await expect(page.getByRole('tab', { name: 'Coupons', selected: true })).toBeVisible();
 });
 
 test('a delisted product can be published again from its row', async ({ testServer, openApp }) => {

@@ -1,22 +1,11 @@
 import { expectSuccess } from '../../support/apiClient.js';
-import {
-  publishProduct,
-  registerApprovedMerchant,
-  registerCustomer,
-} from '../../support/factories.js';
 import { createTranslator } from '../../support/translations.js';
 import { expect } from '../support/fixtures.js';
 import { getButton, getByTestId } from '../support/locators.js';
+import { dropNextReply, interceptNextPost } from '../support/network.js';
 import { openOffer } from './offers.js';
 
 const translateEnglish = createTranslator('en');
-
-/** Returns `{ merchant, product, customer }`; both accounts can sign in to the app. */
-export async function createCheckoutFixture(testServer, productOverrides) {
-  const merchant = await registerApprovedMerchant(testServer);
-  const product = await publishProduct(merchant, productOverrides);
-  return { merchant, product, customer: await registerCustomer(testServer) };
-}
 
 /** Three taps from Home. */
 export async function openOrderConfirm(page, product, t = translateEnglish) {
@@ -39,21 +28,9 @@ export async function listOrders(customer) {
   return (await expectSuccess(customer.api.get('/orders'))).items;
 }
 
-function interceptNextPost(page, path, handleRoute) {
-  let isIntercepted = false;
-  return page.route(`**/api/v1${path}`, (route) => {
-    if (isIntercepted || route.request().method() !== 'POST') return route.fallback();
-    isIntercepted = true;
-    return handleRoute(route);
-  });
-}
-
 /** Taps "Place order"; the request reaches the server, but its reply is dropped. */
 export async function placeOrderWithLostReply(page) {
-  await interceptNextPost(page, '/orders', async (route) => {
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
+  await dropNextReply(page, '/orders');
   await getButton(page, 'Place order').click();
   await expect(page.getByRole('status')).toContainText('We couldn’t confirm your order');
 }

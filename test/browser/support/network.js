@@ -6,3 +6,20 @@ export function disconnectServer(page, testServer) {
 export function reconnectServer(page, testServer) {
   return page.unroute(`${testServer.url}/**`);
 }
+
+export function interceptNextPost(page, path, handleRoute) {
+  let isIntercepted = false;
+  return page.route(`**/api/v1${path}`, (route) => {
+    if (isIntercepted || route.request().method() !== 'POST') return route.fallback();
+    isIntercepted = true;
+    return handleRoute(route);
+  });
+}
+
+/** The next POST to `path` reaches the server, but its reply never reaches `page`. */
+export function dropNextReply(page, path) {
+  return interceptNextPost(page, path, async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+}

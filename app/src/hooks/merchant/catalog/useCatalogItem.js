@@ -1,15 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { buildQueryKey, TRANSIENT_QUERY_OPTIONS } from '../../../api/queryOptions';
+import { listCachedRows } from '../../../api/cachedRecords';
+import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryOptions';
 import { useApiQuery } from '../../common/useApiQuery';
 import { getCatalogPath, getItemPath } from './catalogPaths';
 
 function findListedItem(queryClient, itemType, itemId) {
-  const queryKey = buildQueryKey(getCatalogPath(itemType), { isPaged: true });
-  return queryClient
-    .getQueriesData({ queryKey, type: 'active' })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((item) => item.id === itemId);
+  const items = listCachedRows(queryClient, getCatalogPath(itemType), { type: 'active' });
+  return items.find((item) => item.id === itemId);
 }
 
 /** Reads the item to edit, starting from its row in the list. Without `itemId` it reads nothing. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { api } from '../../../api/httpClient';
 import { pickChangedFields } from '../../../utils/pickChangedFields';
@@ -14,11 +15,23 @@ export function useSaveCatalogItem({ itemType, item, form }) {
   // The values when the form opened or last saved. Comparing with a refetched `item` instead would
   // make an untouched stock look edited, and undo a sale.
   const [baseline, setBaseline] = useState(item);
+  const [idempotencyKey] = useState(() => randomUUID());
+
+  function updateItem(previousValues, values) {
+    const changes = buildChanges(values, previousValues);
+    return api.patch(getItemPath(itemType, previousValues.id), changes);
+  }
+
+  async function createItem(values) {
+    const headers = { 'Idempotency-Key': idempotencyKey };
+    const draft = await api.post(getCatalogPath(itemType), values, { headers });
+    // After a lost reply, `draft` is the first attempt's, and lacks any edits made since.
+    const isOutdated = Object.keys(pickChangedFields(values, draft)).length > 0;
+    return isOutdated ? updateItem(draft, values) : draft;
+  }
 
   async function saveItem({ values, shouldPublish }) {
-    const savedItem = baseline
-      ? await api.patch(getItemPath(itemType, baseline.id), buildChanges(values, baseline))
-      : await api.post(getCatalogPath(itemType), values);
+    const savedItem = baseline ? await updateItem(baseline, values) : await createItem(values);
     // If publishing fails, the retry updates this item instead of creating another.
     setBaseline({ ...values, id: savedItem.id });
     return shouldPublish ? api.post(`${getItemPath(itemType, savedItem.id)}/publish`) : savedItem;

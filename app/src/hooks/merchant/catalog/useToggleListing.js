@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/httpClient';
 import { useConfirm } from '../../../context/ConfirmContext';
+import { createDoubleTapDetector } from '../../../utils/createDoubleTapDetector';
 import { showToast } from '../../../utils/toasts';
 import { useApiMutation } from '../../common/useApiMutation';
 import { getItemPath, listAffectedPaths } from './catalogPaths';
+
+const isDoubleTap = createDoubleTapDetector();
 
 /** `toggleListing(item)` delists a Published item after a confirmation, and publishes any other. */
 export function useToggleListing(itemType) {
@@ -17,7 +20,7 @@ export function useToggleListing(itemType) {
 
   async function toggleListing(item) {
     if (item.status !== 'Published') {
-      mutation.mutate({ itemId: item.id, action: 'publish' });
+      if (!isDoubleTap()) mutation.mutate({ itemId: item.id, action: 'publish' });
       return;
     }
     const isConfirmed = await confirmAction({

@@ -1,11 +1,12 @@
-import { fulfilOrder, placeOrder, registerAccount } from '../support/factories.js';
+import { expectSuccess } from '../support/apiClient.js';
+import { placeMailingOrder } from '../support/customerOrderFactories.js';
+import { acceptOrder, fulfilOrder, placeOrder, registerAccount } from '../support/factories.js';
 import { getWrongCode } from '../support/orderFixtures.js';
 import { listOrders } from './steps/checkout.js';
 import {
   createPendingOrderFixture,
   lookUpCode,
   openMerchantOrders,
-  placeParcelOrder,
   submitRedeemCode,
 } from './steps/merchantOrders.js';
 import { expect, test } from './support/fixtures.js';
@@ -18,6 +19,15 @@ import {
   getText,
   getToast,
 } from './support/locators.js';
+
+async function openFeeSheet(testServer, openApp) {
+  const fixture = await createPendingOrderFixture(testServer);
+  await placeMailingOrder(fixture);
+  const page = await openMerchantOrders(openApp, fixture.merchant);
+  await getButton(page, /^Package/).click();
+  await getButton(page, 'Adjust the fee').click();
+  return page;
+}
 
 test('Acceptance 7: redemption', async ({ testServer, openApp }) => {
   const { merchant, customer, order } = await createPendingOrderFixture(testServer);
@@ -104,7 +114,7 @@ test('the second tap of a double tap does not accept the next order', async ({
   expect(await listOrders(customer)).toMatchObject([{ status: 'Pending' }, { status: 'Accepted' }]);
 });
 
-test('an order is rejected with a ready reason', async ({ testServer, openApp }) => {
+test('an order is rejected with a preset reason', async ({ testServer, openApp }) => {
   const { merchant, customer } = await createPendingOrderFixture(testServer);
   const page = await openMerchantOrders(openApp, merchant);
 
@@ -119,10 +129,58 @@ test('an order is rejected with a ready reason', async ({ testServer, openApp })
   ]);
 });
 
+test('the reject sheet closes when the customer has already cancelled', async ({
+  testServer,
+  openApp,
+}) => {
+  const { merchant, customer, order } = await createPendingOrderFixture(testServer);
+  const page = await openMerchantOrders(openApp, merchant);
+  await getButton(page, 'Reject').click();
+  await page.getByRole('radio', { name: 'Out of stock' }).click();
+  await expectSuccess(customer.api.post(`/orders/${order.id}/cancel`, {}));
+
+  await getButton(page, 'Reject order').click();
+
+  await expect(getDialog(page)).toBeHidden();
+  await expect(getToast(page)).toContainText('cancelled');
+});
+
+test('viewing a new order closes the open sheet', async ({ testServer, openApp }) => {
+  const { merchant, customer, product, car } = await createPendingOrderFixture(testServer);
+  const page = await openMerchantOrders(openApp, merchant);
+  await getButton(page, 'Reject').click();
+  await expect(getDialog(page)).toBeVisible();
+  const newOrder = await placeOrder(customer, product, { carId: car.id });
+
+  await getButton(getToast(page), 'View').click();
+
+  await expect(getDialog(page)).toBeHidden();
+  await expect(getByTestId(page, 'order-summary')).toBeVisible();
+  await expect(getText(page, newOrder.number)).toBeVisible();
+});
+
+test('the count follows the list without waiting for its own poll', async ({
+  testServer,
+  openApp,
+}) => {
+  const { merchant, order } = await createPendingOrderFixture(testServer);
+  const page = await openApp({ account: merchant, edition: 'merchant' });
+  // Disables every poll.
+  await page.addInitScript(() => (globalThis.setInterval = () => 0));
+  await page.reload();
+  await getBottomTab(page, 'Orders').click();
+  await expect(getButton(page, 'Accept')).toBeVisible();
+  await acceptOrder(merchant, order);
+
+  await page.getByRole('tab', { name: 'Accepted' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Accepted 1' })).toBeVisible();
+});
+
 test('a search by plate finds an order in another status', async ({ testServer, openApp }) => {
   const fixture = await createPendingOrderFixture(testServer);
   await fulfilOrder(fixture.merchant, fixture.order);
-  await placeParcelOrder(fixture);
+  await placeMailingOrder(fixture);
   const page = await openMerchantOrders(openApp, fixture.merchant);
 
   await page.getByRole('searchbox').fill('粤b·123');
@@ -131,16 +189,23 @@ test('a search by plate finds an order in another status', async ({ testServer, 
 });
 
 test('a mailing fee is adjusted on the order’s detail', async ({ testServer, openApp }) => {
-  const fixture = await createPendingOrderFixture(testServer);
-  await placeParcelOrder(fixture);
-  const page = await openMerchantOrders(openApp, fixture.merchant);
+  const page = await openFeeSheet(testServer, openApp);
 
-  await getButton(page, /^Package/).click();
-  await getButton(page, 'Adjust the fee').click();
   await getInput(page, 'Final fee (¥)').fill('19.9');
   await getButton(page, 'Save fee').click();
 
   await expect(getByTestId(page, 'order-total')).toContainText('¥19.90');
+});
+
+test('a typed fee survives closing its sheet', async ({ testServer, openApp }) => {
+  const page = await openFeeSheet(testServer, openApp);
+  await getInput(page, 'Final fee (¥)').fill('19.9');
+  await getButton(page, 'Close').click();
+  await expect(getDialog(page)).toBeHidden();
+
+  await getButton(page, 'Adjust the fee').click();
+
+  await expect(getInput(page, 'Final fee (¥)')).toHaveValue('19.9');
 });
 
 test('a merchant without a shop is offered registration', async ({ testServer, openApp }) => {

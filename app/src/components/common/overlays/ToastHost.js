@@ -3,11 +3,13 @@ import Toast from 'react-native-toast-message';
 import { ToastMessage } from './ToastMessage';
 
 const HEADER_CLEARANCE = 72;
-const TOAST_CONFIG = {
-  message: ({ isVisible, props }) => (isVisible ? <ToastMessage {...props} /> : null),
-};
 
-export function ToastHost() {
+/** `onAction` runs before a toast's action, which may open a screen that a modal would cover. */
+export function ToastHost({ onAction }) {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  const config = {
+    message: ({ isVisible, props }) =>
+      isVisible ? <ToastMessage {...props} onAction={onAction} /> : null,
+  };
+  return <Toast type="message" config={config} topOffset={insets.top + HEADER_CLEARANCE} />;
 }

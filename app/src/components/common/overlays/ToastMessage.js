@@ -6,9 +6,10 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Row';
 
-export function ToastMessage({ message, isError, action }) {
+export function ToastMessage({ message, isError, action, onAction }) {
   function runAction() {
     hideToast();
+    onAction?.();
     action.onPress();
   }
 

@@ -10,10 +10,16 @@ import { TextField } from '../../common/fields/TextField';
 
 export function FeeForm({ order, onSaved }) {
   const { t } = useTranslation();
+  const draftKey = `mailingFee:${order.id}`;
   const form = useSchemaForm(mailingFeeFormSchema, {
     defaultValues: { feeCents: formatCentsForInput(order.totalCents) },
+    draftKey,
   });
-  const adjustment = useOrderAction('fee', { form, toastKey: 'merchantOrders.fee.saved' });
+  const adjustment = useOrderAction('fee', {
+    form,
+    draftKey,
+    toastKey: 'merchantOrders.fee.saved',
+  });
 
   function saveFee({ feeCents }) {
     adjustment.mutate({ orderId: order.id, feeCents }, { onSuccess: onSaved });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOrderSummary } from '../../../hooks/merchant/orders/useOrderSummary';
+import { useMerchantOrderSummary } from '../../../hooks/merchant/orders/useMerchantOrderSummary';
 import { Button } from '../../common/controls/Button';
 import { SegmentedTabs } from '../../common/controls/SegmentedTabs';
 import { SearchField } from '../../common/fields/SearchField';
@@ -13,7 +13,7 @@ const TAB_STATUSES = ['Pending', 'Accepted', 'Completed', 'Cancelled'];
 export function OrdersHeader({ status, onChangeStatus, searchText, onChangeSearchText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counts = useOrderSummary()?.counts;
+  const counts = useMerchantOrderSummary()?.counts;
   const tabs = TAB_STATUSES.map((value) => ({
     value,
     label: t(`common.orderStatuses.${value}`),

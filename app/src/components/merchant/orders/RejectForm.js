@@ -1,12 +1,11 @@
 import { orderRejectionSchema } from '@milepost/rules/schemas/order';
+import { HttpStatusCode } from 'axios';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { SPACING } from '../../../constants/theme';
 import { useSchemaForm } from '../../../hooks/common/useSchemaForm';
 import { useOrderAction } from '../../../hooks/merchant/orders/useOrderAction';
-import { deleteDraft } from '../../../store/draftsSlice';
 import { OptionRow } from '../../common/controls/OptionRow';
 import { SubmitButton } from '../../common/controls/SubmitButton';
 import { TextField } from '../../common/fields/TextField';
@@ -21,29 +20,32 @@ function listReasonKeys({ item, car, address, mailing }) {
   ].filter(Boolean);
 }
 
-export function RejectForm({ order, onRejected }) {
+export function RejectForm({ order, onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const draftKey = `rejection:${order.id}`;
   const form = useSchemaForm(orderRejectionSchema, { defaultValues: { reason: '' }, draftKey });
   const currentReason = useWatch({ control: form.control, name: 'reason' });
-  const rejection = useOrderAction('reject', { form, toastKey: 'merchantOrders.reject.done' });
-  const readyReasons = listReasonKeys(order).map((key) =>
+  const rejection = useOrderAction('reject', {
+    form,
+    draftKey,
+    toastKey: 'merchantOrders.reject.done',
+  });
+  const presetReasons = listReasonKeys(order).map((key) =>
     t(`merchantOrders.reject.reasons.${key}`),
   );
 
-  function handleRejected() {
-    dispatch(deleteDraft(draftKey));
-    onRejected();
+  // A conflict means that the order is no longer Pending, so a retry cannot succeed.
+  function handleError(error) {
+    if (error.status === HttpStatusCode.Conflict) onClose();
   }
 
   function rejectOrder({ reason }) {
-    rejection.mutate({ orderId: order.id, reason }, { onSuccess: handleRejected });
+    rejection.mutate({ orderId: order.id, reason }, { onSuccess: onClose, onError: handleError });
   }
 
   return (
     <>
-      {readyReasons.map((reason) => (
+      {presetReasons.map((reason) => (
         <OptionRow
           key={reason}
           title={reason}

@@ -7,7 +7,7 @@ export function RejectSheet({ order, isVisible, onClose }) {
   const title = t('merchantOrders.reject.title', { number: order.number });
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={title}>
-      <RejectForm key={order.id} order={order} onRejected={onClose} />
+      <RejectForm key={order.id} order={order} onClose={onClose} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { QueryFallback } from '../../common/feedback/QueryFallback';
 import { Header } from '../../common/layout/Header';
 import { Screen } from '../../common/layout/Screen';
 
-/** Takes the place of a form until `query` has loaded the record to edit. */
+/** Replaces a form until `query` has loaded the record to edit. */
 export function FormFallback({ title, query }) {
   return (
     <Screen header={<Header title={title} />}>

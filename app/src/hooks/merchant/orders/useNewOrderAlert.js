@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
 import { invalidatePaths } from '../../../api/queryOptions';
 import { showToast } from '../../../utils/toasts';
-import { ORDERS_PATH } from './orderCache';
+import { ORDER_DEPENDENT_PATHS } from './orderPaths';
 
 /** Vibrates and shows a toast when `summary` names a Pending order newer than any seen before. */
 export function useNewOrderAlert(summary) {
@@ -22,7 +22,7 @@ export function useNewOrderAlert(summary) {
     if (createdAtMs <= latestSeenMsRef.current) return;
 
     latestSeenMsRef.current = createdAtMs;
-    invalidatePaths(queryClient, [ORDERS_PATH, '/merchant/dashboard', '/merchant/products']);
+    invalidatePaths(queryClient, ORDER_DEPENDENT_PATHS);
     Vibration.vibrate();
     showToast(t('merchantOrders.newOrder'), {
       label: t('merchantOrders.view'),

@@ -1,24 +1,29 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { replaceCachedRecord } from '../../../api/cachedRecords';
 import { api } from '../../../api/httpClient';
+import { deleteDraft } from '../../../store/draftsSlice';
 import { showToast } from '../../../utils/toasts';
 import { useApiMutation } from '../../common/useApiMutation';
-import { cacheOrder, ORDERS_PATH } from './orderCache';
+import { ORDER_DEPENDENT_PATHS, ORDERS_PATH } from './orderPaths';
 
 /**
- * `action` is accept, reject, complete or fee. `mutate({ orderId, ...body })` performs it, and shows
- * the text of `toastKey`, if any.
+ * `action` is accept, reject, complete or fee, and `mutate({ orderId, ...body })` performs it. A
+ * success shows the text of `toastKey` and deletes the draft at `draftKey`; both are optional.
  */
-export function useOrderAction(action, { form, toastKey } = {}) {
+export function useOrderAction(action, { form, toastKey, draftKey } = {}) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: ({ orderId, ...body }) => api.post(`${ORDERS_PATH}/${orderId}/${action}`, body),
     onSuccess(order) {
-      cacheOrder(queryClient, order);
+      replaceCachedRecord(queryClient, ORDERS_PATH, order);
+      if (draftKey) dispatch(deleteDraft(draftKey));
       if (toastKey) showToast(t(toastKey));
     },
-    invalidates: [ORDERS_PATH, '/merchant/dashboard', '/merchant/products'],
+    invalidates: ORDER_DEPENDENT_PATHS,
     form,
   });
 }

@@ -1,10 +1,10 @@
 import { POLL_INTERVAL_MS } from '../../../constants/timing';
 import { useNewOrderAlert } from './useNewOrderAlert';
-import { useOrderSummary } from './useOrderSummary';
+import { useMerchantOrderSummary } from './useMerchantOrderSummary';
 
 /** Polls for new orders. The tab navigator calls it, and stays mounted under every screen. */
 export function usePendingOrderCount() {
-  const summary = useOrderSummary({ refetchInterval: POLL_INTERVAL_MS });
+  const summary = useMerchantOrderSummary({ refetchInterval: POLL_INTERVAL_MS });
   useNewOrderAlert(summary);
   return summary?.counts.Pending ?? 0;
 }

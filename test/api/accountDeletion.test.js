@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { addDaysToDate, DAY_MS, getChinaDate } from '@milepost/rules/chinaTime';
-import { createParties, deleteAccount } from '../support/deletionFixture.js';
 import { createApiClient, expectError, expectSuccess } from '../support/apiClient.js';
 import {
   acceptOrder,
   claimCoupon,
+  deleteAccount,
   placeOrder,
   publishCoupon,
   registerCustomer,
+  registerOrderParties,
   TEST_PASSWORD,
 } from '../support/factories.js';
 import { startTestServer } from '../support/testServer.js';
@@ -60,14 +61,14 @@ test('the phone of a deleted account can register a new account', async () => {
 });
 
 test('a Pending order prevents deletion on both sides', async () => {
-  const { customer, merchant, product } = await createParties(testServer);
+  const { customer, merchant, product } = await registerOrderParties(testServer);
   await placeOrder(customer, product);
   await expectError(deleteAccount(customer), 409, 'ACCOUNT_HAS_OPEN_ORDERS');
   await expectError(deleteAccount(merchant), 409, 'ACCOUNT_HAS_OPEN_SHOP_ORDERS');
 });
 
 test('an Accepted order prevents deletion until it is 30 days old', async () => {
-  const { customer, merchant, product } = await createParties(testServer);
+  const { customer, merchant, product } = await registerOrderParties(testServer);
   await acceptOrder(merchant, await placeOrder(customer, product));
   await advanceDays(29, [customer]);
   await expectError(deleteAccount(customer), 409, 'ACCOUNT_HAS_OPEN_ORDERS');
@@ -76,7 +77,7 @@ test('an Accepted order prevents deletion until it is 30 days old', async () => 
 });
 
 test('a customer’s abandoned Pending order is cancelled and returns its stock', async () => {
-  const { customer, merchant, product } = await createParties(testServer);
+  const { customer, merchant, product } = await registerOrderParties(testServer);
   const order = await placeOrder(customer, product, { qty: 2 });
   await advanceDays(30, [customer, merchant]);
   await expectSuccess(deleteAccount(customer));
@@ -86,7 +87,7 @@ test('a customer’s abandoned Pending order is cancelled and returns its stock'
 });
 
 test('a shop’s abandoned Pending order is rejected and returns its coupon', async () => {
-  const { customer, merchant, product } = await createParties(testServer);
+  const { customer, merchant, product } = await registerOrderParties(testServer);
   const validTo = addDaysToDate(getChinaDate(clock.now()), 90);
   const userCoupon = await claimCoupon(customer, await publishCoupon(merchant, { validTo }));
   const order = await placeOrder(customer, product, {
@@ -101,7 +102,7 @@ test('a shop’s abandoned Pending order is rejected and returns its coupon', as
 });
 
 test('a refused deletion leaves an abandoned order Pending', async () => {
-  const { customer, product } = await createParties(testServer);
+  const { customer, product } = await registerOrderParties(testServer);
   const abandonedOrder = await placeOrder(customer, product);
   await advanceDays(30, [customer]);
   await placeOrder(customer, product);
@@ -111,7 +112,7 @@ test('a refused deletion leaves an abandoned order Pending', async () => {
 });
 
 test('of a concurrent order and deletion, exactly one succeeds', async () => {
-  const { product } = await createParties(testServer);
+  const { product } = await registerOrderParties(testServer);
   for (let round = 0; round < 5; round++) {
     const customer = await registerCustomer(testServer);
     const results = await Promise.allSettled([

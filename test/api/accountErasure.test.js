@@ -3,17 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addDaysToDate, createChinaInstant, getChinaDate } from '@milepost/rules/chinaTime';
 import { sql } from 'kysely';
-import { createParties, deleteAccount } from '../support/deletionFixture.js';
 import { expectSuccess } from '../support/apiClient.js';
 import {
   createAddress,
   createCar,
+  deleteAccount,
   fulfilOrder,
   generatePhone,
   placeOrder,
   publishProduct,
   registerApprovedMerchant,
   registerCustomer,
+  registerOrderParties,
   SHENZHEN_CODE,
 } from '../support/factories.js';
 import { startTestServer } from '../support/testServer.js';
@@ -30,7 +31,7 @@ async function findStoredValues(values) {
 
 test('no table keeps the personal details of a deleted customer', async () => {
   const productOverrides = { kind: 'vehicle', fulfilment: 'delivered' };
-  const { customer, merchant, product } = await createParties(testServer, productOverrides);
+  const { customer, merchant, product } = await registerOrderParties(testServer, productOverrides);
   const [note, comment, reason] = ['Ring the bell', 'Regards from Zhao', 'I moved house'];
   const car = await createCar(customer, { plate: '川A98765' });
   const address = await createAddress(customer, { contactName: 'Zhao Lei', detail: '3 Pine Lane' });
@@ -58,7 +59,7 @@ test('no table keeps the personal details of a deleted customer', async () => {
 });
 
 test('deletion removes the favorites', async () => {
-  const { customer, product } = await createParties(testServer);
+  const { customer, product } = await registerOrderParties(testServer);
   await expectSuccess(customer.api.put(`/favorites/product/${product.id}`));
   await expectSuccess(deleteAccount(customer));
   const favorites = await db
@@ -70,7 +71,7 @@ test('deletion removes the favorites', async () => {
 });
 
 test('a mailing order loses both addresses and keeps its weight', async () => {
-  const { customer, merchant } = await createParties(testServer, { kind: 'mailing' });
+  const { customer, merchant } = await registerOrderParties(testServer, { kind: 'mailing' });
   const parcel = {
     shopId: merchant.shop.id,
     senderAddressId: (await createAddress(customer)).id,
@@ -89,7 +90,7 @@ test('a mailing order loses both addresses and keeps its weight', async () => {
 });
 
 test('the shop keeps the revenue and rating from a deleted customer', async () => {
-  const { customer, merchant, product } = await createParties(testServer);
+  const { customer, merchant, product } = await registerOrderParties(testServer);
   const order = await placeOrder(customer, product);
   await fulfilOrder(merchant, order);
   await expectSuccess(customer.api.post(`/orders/${order.id}/review`, { stars: 4 }));

@@ -6,7 +6,7 @@ const fixtures = setUpFixtureServer();
 
 const SCREEN_CASES = [
   ['Tabs', 'Revenue', () => ({ screen: 'Dashboard' })],
-  ['Tabs', 'Shipping box', () => ({ screen: 'Catalog' })],
+  ['Tabs', 'Parcel box', () => ({ screen: 'Catalog' })],
   ['Tabs', 'Package, 2.4 kg', () => ({ screen: 'Orders' })],
   ['Tabs', '18 Haide Road', () => ({ screen: 'Shop' })],
   ['ShopForm', 'Shenzhen'],

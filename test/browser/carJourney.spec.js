@@ -1,8 +1,8 @@
 import { expectSuccess } from '../support/apiClient.js';
-import { createCar } from '../support/factories.js';
+import { createCar, registerOrderParties } from '../support/factories.js';
 import { openMeMenuItem } from './steps/account.js';
 import { getHistoryEntries, getRecordCards } from './steps/cars.js';
-import { createCheckoutFixture, placeOrderInApp } from './steps/checkout.js';
+import { placeOrderInApp } from './steps/checkout.js';
 import { lookUpCode, openMerchantOrders } from './steps/merchantOrders.js';
 import { getOfferRow } from './steps/offers.js';
 import { expect, test } from './support/fixtures.js';
@@ -13,7 +13,7 @@ test('a reminder on Home leads to an order, its redemption and a history entry',
   openApp,
 }) => {
   const productFields = { kind: 'vehicle', title: 'Oil change', priceCents: 32_800 };
-  const { merchant, customer } = await createCheckoutFixture(testServer, productFields);
+  const { merchant, customer } = await registerOrderParties(testServer, productFields);
   // The due car is not the default, so only the reminder can have chosen it.
   await createCar(customer);
   const dueCar = await createCar(customer, {

@@ -1,8 +1,14 @@
 import { addDaysToDate, getChinaDate } from '@milepost/rules/chinaTime';
 import { expectSuccess } from '../support/apiClient.js';
-import { createAddress, createCar, publishCoupon, publishProduct } from '../support/factories.js';
+import {
+  createAddress,
+  createCar,
+  publishCoupon,
+  publishProduct,
+  registerOrderParties,
+} from '../support/factories.js';
 import { claimNewCoupon } from '../support/orderFixtures.js';
-import { createCheckoutFixture, runBeforeNextPost } from './steps/checkout.js';
+import { runBeforeNextPost } from './steps/checkout.js';
 import { expect } from './support/fixtures.js';
 import { getBottomTab, getButton, getText, getToast } from './support/locators.js';
 import { testScreenAudit } from './support/screenAudit.js';
@@ -22,7 +28,7 @@ async function createCoupons(fixture) {
 }
 
 testScreenAudit('Checkout and coupons', async ({ testServer, openApp, t, auditScreen }) => {
-  const fixture = await createCheckoutFixture(testServer, { kind: 'vehicle' });
+  const fixture = await registerOrderParties(testServer, { kind: 'vehicle' });
   const { merchant, customer } = fixture;
   const largeProduct = await publishProduct(merchant, {
     kind: 'insurance',

@@ -6,11 +6,11 @@ import {
   placeOrder,
   publishCoupon,
   registerCustomer,
+  registerOrderParties,
 } from '../support/factories.js';
 import { getStock } from '../support/orderFixtures.js';
 import { submitCarForm } from './steps/cars.js';
 import {
-  createCheckoutFixture,
   expectTotal,
   listOrders,
   openOrderConfirm,
@@ -19,10 +19,17 @@ import {
 } from './steps/checkout.js';
 import { openOffer } from './steps/offers.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getByTestId, getInput, getText, getToast } from './support/locators.js';
+import {
+  getBottomTab,
+  getButton,
+  getByTestId,
+  getInput,
+  getText,
+  getToast,
+} from './support/locators.js';
 
 test('Acceptance 5: coupon applied', async ({ testServer, openApp }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer, { stock: 2 });
+  const { merchant, product, customer } = await registerOrderParties(testServer, { stock: 2 });
   await publishCoupon(merchant);
   const page = await openApp({ account: customer });
 
@@ -37,7 +44,7 @@ test('Acceptance 5: coupon applied', async ({ testServer, openApp }) => {
 });
 
 test('Acceptance 6: stock limit', async ({ testServer, openApp }) => {
-  const { product, customer } = await createCheckoutFixture(testServer, { stock: 2 });
+  const { product, customer } = await registerOrderParties(testServer, { stock: 2 });
   const otherCustomer = await registerCustomer(testServer);
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
@@ -55,7 +62,7 @@ test('four taps from Home place an order with the defaults and the best coupon',
   testServer,
   openApp,
 }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer, {
+  const { merchant, product, customer } = await registerOrderParties(testServer, {
     kind: 'vehicle',
     fulfilment: 'delivered',
   });
@@ -73,7 +80,7 @@ test('four taps from Home place an order with the defaults and the best coupon',
 });
 
 test('going back from a placed order opens the Orders tab', async ({ testServer, openApp }) => {
-  const { product, customer } = await createCheckoutFixture(testServer);
+  const { product, customer } = await registerOrderParties(testServer);
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
   await placeOrderInApp(page);
@@ -87,7 +94,7 @@ test('a price raised while the screen is open is stated before it is charged', a
   testServer,
   openApp,
 }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer);
+  const { merchant, product, customer } = await registerOrderParties(testServer);
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
   await getButton(page, 'Increase quantity').click();
@@ -106,7 +113,7 @@ test('a price raised while the screen is open is stated before it is charged', a
 });
 
 test('a total changed by a background refetch is stated', async ({ testServer, openApp }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer);
+  const { merchant, product, customer } = await registerOrderParties(testServer);
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
 
@@ -124,7 +131,7 @@ test('a product delisted while the screen is open cannot be ordered', async ({
   testServer,
   openApp,
 }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer);
+  const { merchant, product, customer } = await registerOrderParties(testServer);
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
 
@@ -138,7 +145,7 @@ test('a product delisted while the screen is open cannot be ordered', async ({
 });
 
 test('a car is added without losing the draft', async ({ testServer, openApp }) => {
-  const { product, customer } = await createCheckoutFixture(testServer, { kind: 'vehicle' });
+  const { product, customer } = await registerOrderParties(testServer, { kind: 'vehicle' });
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
   await getButton(page, 'Increase quantity').click();
@@ -153,4 +160,21 @@ test('a car is added without losing the draft', async ({ testServer, openApp }) 
   expect(await listOrders(customer)).toMatchObject([
     { qty: 2, note: 'Around 15:00', car: { plate: '粤B12345' } },
   ]);
+});
+
+test('placing an order does not request the position again', async ({ testServer, openApp }) => {
+  const { product, customer } = await registerOrderParties(testServer);
+  const page = await openApp({ account: customer });
+  await openOrderConfirm(page, product);
+  await page.evaluate(() => {
+    globalThis.positionRequestCount = 0;
+    navigator.geolocation.getCurrentPosition = () => (globalThis.positionRequestCount += 1);
+  });
+
+  await placeOrderInApp(page);
+  await getButton(page, 'Back').click();
+  await getBottomTab(page, 'Home').click();
+  await getByTestId(page, 'open-order-card').hover();
+
+  expect(await page.evaluate(() => globalThis.positionRequestCount)).toBe(0);
 });

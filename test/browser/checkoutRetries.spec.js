@@ -1,9 +1,8 @@
 import { DAY_MS } from '@milepost/rules/chinaTime';
 import { expectSuccess } from '../support/apiClient.js';
-import { publishCoupon } from '../support/factories.js';
+import { publishCoupon, registerOrderParties } from '../support/factories.js';
 import { getStock } from '../support/orderFixtures.js';
 import {
-  createCheckoutFixture,
   expectTotal,
   listOrders,
   openOrderConfirm,
@@ -14,7 +13,7 @@ import { expect, test } from './support/fixtures.js';
 import { getButton, getByTestId } from './support/locators.js';
 
 async function createLostReplyFixture(testServer, openApp) {
-  const fixture = await createCheckoutFixture(testServer);
+  const fixture = await registerOrderParties(testServer);
   const page = await openApp({ account: fixture.customer });
   await openOrderConfirm(page, fixture.product);
   await placeOrderWithLostReply(page);
@@ -28,7 +27,7 @@ async function orderAfterRestart({ page, product }) {
 }
 
 test('a double tap places one order', async ({ testServer, openApp }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer);
+  const { merchant, product, customer } = await registerOrderParties(testServer);
   await publishCoupon(merchant, { perUserLimit: 2 });
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);
@@ -43,7 +42,7 @@ test('a retry opens the lost order that took the last unit and the coupon', asyn
   testServer,
   openApp,
 }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer, { stock: 1 });
+  const { merchant, product, customer } = await registerOrderParties(testServer, { stock: 1 });
   await publishCoupon(merchant);
   const page = await openApp({ account: customer });
   await openOrderConfirm(page, product);

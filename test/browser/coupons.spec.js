@@ -1,8 +1,12 @@
-import { claimCoupon, publishCoupon, registerCustomer } from '../support/factories.js';
+import {
+  claimCoupon,
+  publishCoupon,
+  registerCustomer,
+  registerOrderParties,
+} from '../support/factories.js';
 import { claimNewCoupon } from '../support/orderFixtures.js';
 import { openMeMenuItem } from './steps/account.js';
 import {
-  createCheckoutFixture,
   expectTotal,
   listOrders,
   openOrderConfirm,
@@ -15,7 +19,7 @@ import { getButton, getByTestId, getDialog } from './support/locators.js';
 const LARGE_COUPON = { title: 'Big spender', type: 'amount', value: 3000, minSpendCents: 12_000 };
 
 async function openWithTwoCoupons(testServer, openApp) {
-  const fixture = await createCheckoutFixture(testServer);
+  const fixture = await registerOrderParties(testServer);
   await claimNewCoupon(fixture);
   await publishCoupon(fixture.merchant, LARGE_COUPON);
   const page = await openApp({ account: fixture.customer });
@@ -44,7 +48,7 @@ test('a picked coupon stays when the quantity changes', async ({ testServer, ope
 });
 
 test('a refused claim places no order and says what changed', async ({ testServer, openApp }) => {
-  const { merchant, product, customer } = await createCheckoutFixture(testServer);
+  const { merchant, product, customer } = await registerOrderParties(testServer);
   const coupon = await publishCoupon(merchant, { totalQty: 1 });
   const otherCustomer = await registerCustomer(testServer);
   const page = await openApp({ account: customer });
@@ -66,7 +70,7 @@ test('a coupon used from My coupons is attached to the order and moves to Used',
   testServer,
   openApp,
 }) => {
-  const fixture = await createCheckoutFixture(testServer);
+  const fixture = await registerOrderParties(testServer);
   const userCoupon = await claimNewCoupon(fixture);
   await publishCoupon(fixture.merchant, { title: 'Better coupon', value: 20 });
   const page = await openApp({ account: fixture.customer });

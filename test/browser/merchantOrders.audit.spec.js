@@ -1,5 +1,6 @@
+import { placeMailingOrder } from '../support/customerOrderFactories.js';
 import { createAddress, placeOrder, publishProduct } from '../support/factories.js';
-import { createPendingOrderFixture, placeParcelOrder } from './steps/merchantOrders.js';
+import { createPendingOrderFixture } from './steps/merchantOrders.js';
 import { expect } from './support/fixtures.js';
 import { getBottomTab, getButton, getByTestId, getInput, getText } from './support/locators.js';
 import { testScreenAudit } from './support/screenAudit.js';
@@ -16,7 +17,7 @@ async function placeLargeOrder({ merchant, customer }) {
 
 testScreenAudit('Merchant orders', async ({ testServer, openApp, t, auditScreen }) => {
   const fixture = await createPendingOrderFixture(testServer);
-  await placeParcelOrder(fixture);
+  await placeMailingOrder(fixture);
   const largeOrder = await placeLargeOrder(fixture);
   const page = await openApp({ account: fixture.merchant, edition: 'merchant' });
   const clickButton = (key) => getButton(page, t(key)).first().click();

@@ -31,6 +31,10 @@ export function registerCustomer(testServer) {
   return registerAccount(testServer, 'customer');
 }
 
+export function deleteAccount(account, password = TEST_PASSWORD) {
+  return account.api.delete('/me', { password });
+}
+
 export async function signInAdministrator(testServer, overrides) {
   const credentials = {
     username: `admin-${randomUUID().slice(0, 8)}`,
@@ -101,6 +105,13 @@ export async function publishProduct(merchant, overrides) {
   };
   const { id } = await expectSuccess(merchant.api.post('/merchant/products', product));
   return expectSuccess(merchant.api.post(`/merchant/products/${id}/publish`));
+}
+
+/** Registers a `merchant` with one published `product`, and a `customer`. Both can sign in. */
+export async function registerOrderParties(testServer, productOverrides) {
+  const merchant = await registerApprovedMerchant(testServer);
+  const product = await publishProduct(merchant, productOverrides);
+  return { merchant, product, customer: await registerCustomer(testServer) };
 }
 
 /** Publishes a coupon for 10% off over ¥50.00. */

@@ -1,7 +1,8 @@
 // Runs as a child process, because the server cannot load under Jest's React Native environment.
-import { listPickupSlots } from '@milepost/rules/mailing';
 import { expectSuccess } from '../../support/apiClient.js';
+import { placeMailingOrder } from '../../support/customerOrderFactories.js';
 import * as factories from '../../support/factories.js';
+import { saveFavorite } from '../../support/favoriteFactories.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const testServer = await startTestServer();
@@ -14,13 +15,11 @@ const administrator = await factories.signInAdministrator(testServer);
 
 const imageKeys = [await factories.uploadPhoto(merchant), await factories.uploadPhoto(merchant)];
 const product = await factories.publishProduct(merchant, { kind: 'vehicle', imageKeys });
-await factories.publishProduct(merchant, { kind: 'mailing', title: 'Shipping box' });
 const coupon = await factories.publishCoupon(merchant);
 await factories.claimCoupon(customer, coupon);
 
 const car = await factories.createCar(customer, { mileageKm: 0, insuranceEndDate: '2026-01-31' });
 const address = await factories.createAddress(customer);
-const recipientAddress = await factories.createAddress(customer, { contactName: 'Li Wei' });
 
 const reviewedOrder = await factories.placeOrder(customer, product, { carId: car.id });
 await factories.fulfilOrder(merchant, reviewedOrder, { mileageKm: 68_400 });
@@ -30,24 +29,14 @@ await expectSuccess(
 const completedOrder = await factories.placeOrder(customer, product, { carId: car.id });
 await factories.fulfilOrder(merchant, completedOrder);
 const pendingOrder = await factories.placeOrder(customer, product, { carId: car.id });
-const mailingOrder = await expectSuccess(
-  customer.api.post('/orders/mailing', {
-    shopId: merchant.shop.id,
-    senderAddressId: address.id,
-    recipientAddressId: recipientAddress.id,
-    parcelType: 'package',
-    weightKg: 2.4,
-    pickupAt: listPickupSlots(Date.now())[1].pickupAt,
-  }),
-);
+const mailingOrder = await placeMailingOrder({ customer, merchant });
 
-await expectSuccess(customer.api.put(`/favorites/product/${product.id}`));
-await expectSuccess(
-  administrator.api.post('/admin/news', { title: 'Longer hours', body: 'Until 22:00.' }),
-);
-const news = await expectSuccess(
-  administrator.api.post('/admin/news', { title: 'Holiday check', body: 'Book early.' }),
-);
+await saveFavorite(customer, 'product', product);
+await factories.publishNews(administrator);
+const news = await factories.publishNews(administrator, {
+  title: 'Holiday check',
+  body: 'Book early.',
+});
 
 process.send({
   serverUrl: testServer.url,

@@ -1,35 +1,15 @@
-import { listPickupSlots } from '@milepost/rules/mailing';
-import { expectSuccess } from '../../support/apiClient.js';
-import { createAddress, createCar, placeOrder, publishProduct } from '../../support/factories.js';
+import { createCar, placeOrder, registerOrderParties } from '../../support/factories.js';
 import { getBottomTab, getButton, getInput } from '../support/locators.js';
-import { createCheckoutFixture } from './checkout.js';
 
 /** Adds `car` and a Pending `order` of a vehicle service to the checkout fixture. */
 export async function createPendingOrderFixture(testServer) {
-  const fixture = await createCheckoutFixture(testServer, { kind: 'vehicle' });
+  const fixture = await registerOrderParties(testServer, { kind: 'vehicle' });
   const car = await createCar(fixture.customer);
   const order = await placeOrder(fixture.customer, fixture.product, {
     carId: car.id,
     note: 'Arriving around 15:00',
   });
   return { ...fixture, car, order };
-}
-
-/** Places a mailing order whose estimate is ¥17.00. */
-export async function placeParcelOrder({ merchant, customer }) {
-  await publishProduct(merchant, { kind: 'mailing', title: 'Parcel box' });
-  const sender = await createAddress(customer);
-  const recipient = await createAddress(customer, { regionCode: '510104' });
-  return expectSuccess(
-    customer.api.post('/orders/mailing', {
-      shopId: merchant.shop.id,
-      senderAddressId: sender.id,
-      recipientAddressId: recipient.id,
-      parcelType: 'package',
-      weightKg: 2.4,
-      pickupAt: listPickupSlots(new Date())[1].pickupAt,
-    }),
-  );
 }
 
 export async function openMerchantOrders(openApp, merchant) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme';
+import { COLORS, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../../../constants/theme';
 import { AppText } from '../display/AppText';
 import { CountBadge } from '../display/CountBadge';
 import { TabStrip } from './TabStrip';
@@ -35,12 +35,12 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.xs },
   tab: { flexGrow: 1, paddingVertical: SPACING.xs },
   segment: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 10,
+    minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
+    paddingHorizontal: 6,
     borderRadius: RADII.tile - SPACING.xs,
   },
   selectedSegment: { backgroundColor: COLORS.surface, boxShadow: SHADOWS.raised },

@@ -108,7 +108,7 @@ test('a photo whose file is gone after a restart asks for another', async ({
   openApp,
 }) => {
   const page = await openApp({ account: await registerAccount(testServer, 'merchant') });
-  await restartDuringUpload(page, 'blob:deleted');
+  await restartDuringUpload(page, `${testServer.url}/deleted.jpg`);
 
   await expect(getToast(page)).toContainText('Couldn’t open that photo. Please choose another.');
 });

@@ -156,3 +156,23 @@ test('an item withdrawn after it was listed does not open', async ({ testServer,
   await getButton(page, 'Back').click();
   await expect(getByTestId(page, 'news-row')).toHaveText([/Newest/, /Middle/]);
 });
+
+test('a listed item opens before the server answers', async ({ testServer, openApp }) => {
+  const { page, items } = await openAppWithNews({ testServer, openApp }, [{ title: 'Only item' }]);
+  await page.route(`**/news/${items[0].id}`, () => {});
+
+  await getByTestId(page, 'news-slide').click();
+
+  await expect(getByTestId(page, 'news-article')).toContainText(items[0].body);
+  await expect(getText(page, 'Couldn’t refresh')).toHaveCount(0);
+});
+
+test('Mark all as read clears every unread mark', async ({ testServer, openApp }) => {
+  const { page } = await openAppWithNews({ testServer, openApp }, THREE_ITEMS);
+  await openNewsList(page);
+  await expect(getText(page, 'Unread')).toHaveCount(3);
+
+  await getButton(page, 'Mark all as read').click();
+
+  await expect(getText(page, 'Unread')).toHaveCount(0);
+});

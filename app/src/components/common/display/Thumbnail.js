@@ -3,11 +3,11 @@ import { RADII, TONES } from '../../../constants/theme';
 import { Icon } from './Icon';
 import { RemoteImage } from './RemoteImage';
 
-/** A square photo over an icon tile, which shows until the photo loads or when there is none. */
-export function Thumbnail({ mediaKey, icon, tone, size = 48 }) {
+/** A photo over an icon tile, which shows until the photo loads or when there is none. */
+export function Thumbnail({ mediaKey, icon, tone, size = 48, width = size }) {
   const { foreground, background } = TONES[tone];
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: background }]}>
+    <View style={[styles.tile, { width, height: size, backgroundColor: background }]}>
       <Icon name={icon} size={Math.round(size * 0.46)} color={foreground} />
       {mediaKey && <RemoteImage mediaKey={mediaKey} isThumbnail style={StyleSheet.absoluteFill} />}
     </View>

@@ -22,7 +22,7 @@ export function NewsRow({ news, isUnread }) {
       style={styles.card}
     >
       <Row>
-        <Thumbnail mediaKey={news.coverKey} size={88} {...getNewsAppearance(news)} />
+        <Thumbnail mediaKey={news.coverKey} size={68} width={112} {...getNewsAppearance(news)} />
         <TextColumn style={styles.text}>
           <AppText variant="subheading" numberOfLines={3}>
             {news.title}

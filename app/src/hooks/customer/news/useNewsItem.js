@@ -1,17 +1,13 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryOptions';
 import { updateCachedPages } from '../../../api/updateCachedPages';
 import { useApiQuery } from '../../common/useApiQuery';
 import { useNewsList } from './useNewsList';
 
-/**
- * Reads one item, falling back to its copy in the saved list. When opened online, `isVerifying` is
- * true until the server has answered, because the item may have been withdrawn.
- */
+/** Starts from the item's copy in the saved list, and removes that copy if the server answers 404. */
 export function useNewsItem(newsId) {
   const queryClient = useQueryClient();
-  const [wasOpenedOnline] = useState(() => onlineManager.isOnline());
   const listQuery = useNewsList();
   const query = useApiQuery(`/news/${newsId}`, {
     // The list is the only saved copy, so an edited item cannot return from an older detail.
@@ -28,5 +24,5 @@ export function useNewsItem(newsId) {
     updateCachedPages(queryClient, '/news', (items) => items.filter((news) => news.id !== newsId));
   }, [queryClient, newsId, isWithdrawn]);
 
-  return { query, isVerifying: wasOpenedOnline && query.isFetching && !query.isFetchedAfterMount };
+  return query;
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { LoadingState } from '../../../components/common/feedback/LoadingState';
 import { getUsableData, QueryBoundary } from '../../../components/common/feedback/QueryBoundary';
 import { Footer } from '../../../components/common/layout/Footer';
 import { Header } from '../../../components/common/layout/Header';
@@ -11,17 +10,7 @@ import { useNewsItem } from '../../../hooks/customer/news/useNewsItem';
 
 export function NewsDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { query, isVerifying } = useNewsItem(route.params.newsId);
-  const header = <Header title={t('news.title')} />;
-
-  if (isVerifying) {
-    return (
-      <Screen header={header}>
-        <LoadingState />
-      </Screen>
-    );
-  }
-
+  const query = useNewsItem(route.params.newsId);
   const link = getUsableData(query)?.link;
   const footer = link && (
     <Footer>
@@ -29,7 +18,7 @@ export function NewsDetailScreen({ route }) {
     </Footer>
   );
   return (
-    <Screen query={query} header={header} footer={footer}>
+    <Screen query={query} header={<Header title={t('news.title')} />} footer={footer}>
       <QueryBoundary query={query}>
         {(news) => (
           <ScrollBody query={query}>

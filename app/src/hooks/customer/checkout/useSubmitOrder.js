@@ -4,11 +4,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { api } from '../../../api/httpClient';
-import { buildQueryKey } from '../../../api/queryOptions';
 import { deleteDraft } from '../../../store/draftsSlice';
 import { hideToast, showToast } from '../../../utils/toasts';
 import { useApiMutation } from '../../common/useApiMutation';
 import { useIdempotencyKey } from '../../common/useIdempotencyKey';
+import { insertCachedOrder } from '../orders/orderCache';
 
 /** `isEarlierOrder` means that the key in `headers` had already placed an order with another body. */
 async function postOrder(path, body, headers) {
@@ -24,7 +24,7 @@ async function postOrder(path, body, headers) {
  * `mutate(body)` places an order at `path`, deletes the draft and opens the order. A retry after a
  * lost reply opens the order that was placed. `isUnconfirmed` means that no reply arrived.
  */
-export function useSubmitOrder({ path, draftKey, form, invalidates = [], onError }) {
+export function useSubmitOrder({ path, draftKey, form, invalidates = [] }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -42,23 +42,17 @@ export function useSubmitOrder({ path, draftKey, form, invalidates = [], onError
     onSuccess({ order }) {
       clearKey(draftKey);
       dispatch(deleteDraft(draftKey));
-      queryClient.setQueryData(buildQueryKey(`/orders/${order.id}`), order);
+      insertCachedOrder(queryClient, order);
     },
     invalidates: ['/orders', '/me/coupons', ...invalidates],
     form,
-    onError,
   });
 
   function openOrder({ order, isEarlierOrder }) {
     if (isEarlierOrder) showToast(t('checkout.alreadyPlaced'));
     else hideToast();
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: 'Tabs', params: { screen: 'Orders' } },
-        { name: 'OrderDetail', params: { orderId: order.id } },
-      ],
-    });
+    navigation.popTo('Tabs', { screen: 'Orders' });
+    navigation.navigate('OrderDetail', { orderId: order.id });
   }
 
   return {

@@ -1,5 +1,10 @@
+import { isOrderOpen } from '@milepost/rules/orderStates';
+import { replaceCachedRecord } from '../../../api/cachedRecords';
 import { buildQueryKey } from '../../../api/queryOptions';
-import { updateCachedPages } from '../../../api/updateCachedPages';
+import { buildPagedQueryOptions } from '../../common/usePagedQuery';
+import { ORDER_SUMMARY_PATH } from './useOrderSummary';
+
+const EMPTY_SUMMARY = { openOrders: [], shopUpdates: [] };
 
 /** Returns the orders in the `data` of the summary or of a paged list. */
 function listOrders(data) {
@@ -16,10 +21,30 @@ export function findListedOrder(queryClient, orderId) {
   return copies.sort((a, b) => Date.parse(b.order.updatedAt) - Date.parse(a.order.updatedAt))[0];
 }
 
-/** Shows the changed `order` in its detail and in the lists without waiting for a refetch. */
+/** The summary is what Home displays offline, so it must not depend on a refetch that may fail. */
+function updateCachedSummary(queryClient, order) {
+  queryClient.setQueryData(buildQueryKey(ORDER_SUMMARY_PATH), (summary = EMPTY_SUMMARY) => {
+    const otherOrders = summary.openOrders.filter(({ id }) => id !== order.id);
+    const openOrders = isOrderOpen(order) ? [order, ...otherOrders] : otherOrders;
+    const countOrders = (status) => openOrders.filter((item) => item.status === status).length;
+    const counts = { Pending: countOrders('Pending'), Accepted: countOrders('Accepted') };
+    return { ...summary, openOrders, counts };
+  });
+}
+
+/** Shows the changed `order` in its detail, the summary and the lists without waiting for a refetch. */
 export function replaceCachedOrder(queryClient, order) {
-  queryClient.setQueryData(buildQueryKey(`/orders/${order.id}`), order);
-  updateCachedPages(queryClient, '/orders', (items) =>
-    items.map((item) => (item.id === order.id ? order : item)),
-  );
+  replaceCachedRecord(queryClient, '/orders', order);
+  updateCachedSummary(queryClient, order);
+}
+
+/** Like `replaceCachedOrder`, and also prepends a newly placed `order` to the unfiltered list. */
+export function insertCachedOrder(queryClient, order) {
+  queryClient.setQueryData(buildPagedQueryOptions('/orders').queryKey, (data) => {
+    if (!data) return undefined;
+    const [firstPage, ...otherPages] = data.pages;
+    const items = [order, ...firstPage.items.filter(({ id }) => id !== order.id)];
+    return { ...data, pages: [{ ...firstPage, items }, ...otherPages] };
+  });
+  replaceCachedOrder(queryClient, order);
 }

@@ -91,7 +91,7 @@ test('Undo restores the saved price and the position', async ({ testServer, open
   await getButton(rows.filter({ hasText: fixture.product.title }), 'Remove from favorites').click();
   await expect(rows).toHaveText([/Oil change/]);
   await getButton(getToast(page), 'Undo').click();
-  await expect(rows).toHaveText([/Oil change/, /Hand wash and wax.*↓ ¥20\.00 since saved/]);
+  await expect(rows).toHaveText([/Oil change/, /Hand wash and wax.*Price down ¥20\.00/]);
 });
 
 test('Undo on the product screen restores the saved price too', async ({ testServer, openApp }) => {

@@ -1,3 +1,6 @@
+import { placeMailingOrder, rejectOrder } from '../support/customerOrderFactories.js';
+import { createOrderFixture } from '../support/orderFixtures.js';
+import { openOrdersTab } from './steps/customerOrders.js';
 import {
   createMailingFixture,
   fillMailingForm,
@@ -83,4 +86,30 @@ test('the draft survives a restart', async ({ testServer, openApp }) => {
   await expect(getButton(page, /^To Li Wei/)).toBeVisible();
   await expect(getButton(page, /^Pickup time.*11:00–13:00/)).toBeVisible();
   await expect(getInput(page, 'Weight')).toHaveValue('2.4');
+});
+
+test('Order again fills in the addresses and the parcel', async ({ testServer, openApp }) => {
+  const fixture = await createOrderFixture(testServer);
+  await rejectOrder(fixture.merchant, await placeMailingOrder(fixture), 'No courier today');
+  const page = await openOrdersTab(openApp, fixture.customer);
+
+  await getButton(page, 'Order again').click();
+
+  await expect(getButton(page, /^From Chen Mei/)).toBeVisible();
+  await expect(getButton(page, /^To Li Wei/)).toBeVisible();
+  await expect(getInput(page, 'Weight')).toHaveValue('2.4');
+});
+
+test('a lost reply is stated beside the button at any scroll offset', async ({
+  testServer,
+  openApp,
+}) => {
+  const { page } = await startMailing(testServer, openApp);
+  await fillMailingForm(page);
+  await getText(page, 'The shop will see your phone number.').scrollIntoViewIfNeeded();
+  await page.route('**/orders/mailing', (route) => route.abort('connectionreset'));
+
+  await getButton(page, 'Place order').click();
+
+  await expect(getText(page, 'We couldn’t confirm your order')).toBeInViewport();
 });

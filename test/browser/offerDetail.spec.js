@@ -1,3 +1,4 @@
+import { getChinaDate } from '@milepost/rules/chinaTime';
 import { expectSuccess } from '../support/apiClient.js';
 import {
   createCar,
@@ -9,7 +10,7 @@ import {
 import { claimNewCoupon, createOrderFixture, listIds } from '../support/orderFixtures.js';
 import { getOfferRow, openOffer } from './steps/offers.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getByTestId, getDialog, getText } from './support/locators.js';
+import { getBottomTab, getButton, getByTestId, getDialog, getText } from './support/locators.js';
 import { disconnectServer } from './support/network.js';
 
 test('a product’s footer shows the price with the best coupon', async ({ testServer, openApp }) => {
@@ -111,4 +112,68 @@ test('a held coupon is used without a second claim', async ({ testServer, openAp
 
   await expect(getText(page, fixture.product.title)).toBeVisible();
   expect(await listIds(fixture.customer, '/me/coupons')).toEqual([claim.id]);
+});
+
+test('Back returns through the shop to the first product', async ({ testServer, openApp }) => {
+  const { merchant, customer, product } = await createOrderFixture(testServer);
+  await publishProduct(merchant, { title: 'Oil change' });
+  const page = await openApp({ account: customer });
+  await openOffer(page, product.title);
+  await getButton(page, /^Bayside Car Care/).click();
+  await getOfferRow(page, 'Oil change').click();
+
+  await getButton(page, 'Back').click();
+  await expect(getByTestId(page, 'shop-figures')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: product.title })).toBeVisible();
+});
+
+test('the shop card of a product opened from its shop returns to that screen', async ({
+  testServer,
+  openApp,
+}) => {
+  const { customer, product } = await createOrderFixture(testServer);
+  const page = await openApp({ account: customer });
+  await getBottomTab(page, 'Shops').click();
+  await getByTestId(page, 'shop-row').click();
+  await getOfferRow(page, product.title).click();
+
+  await getButton(page, /^Bayside Car Care/).click();
+  await getButton(page, 'Back').click();
+
+  await expect(getByTestId(page, 'shop-row')).toBeVisible();
+});
+
+test('the chosen car stays chosen for the shop’s other services', async ({
+  testServer,
+  openApp,
+}) => {
+  const { merchant, customer, product } = await createOrderFixture(testServer, { kind: 'vehicle' });
+  await publishProduct(merchant, { kind: 'vehicle', title: 'Oil change' });
+  await createCar(customer);
+  await createCar(customer, { plate: '粤BD12345', brand: 'BYD', model: 'Dolphin' });
+  const page = await openApp({ account: customer });
+  await openOffer(page, product.title, 'Vehicle services');
+  await getButton(page, /Toyota Corolla/).click();
+  await getDialog(page)
+    .getByRole('radio', { name: /BYD Dolphin/ })
+    .click();
+
+  await getButton(page, /^Bayside Car Care/).click();
+  await getOfferRow(page, 'Oil change').click();
+
+  await expect(getButton(page, /BYD Dolphin/)).toBeVisible();
+});
+
+test('a validity that spans two years states both', async ({ testServer, openApp }) => {
+  const { merchant, customer } = await createOrderFixture(testServer);
+  const year = Number(getChinaDate(Date.now()).slice(0, 4));
+  const validity = { validFrom: `${year - 1}-12-08`, validTo: `${year}-12-31` };
+  const coupon = await publishCoupon(merchant, validity);
+  const page = await openApp({ account: customer });
+
+  await openOffer(page, coupon.title);
+
+  await expect(getText(page, `8 Dec ${year - 1} – 31 Dec ${year}`)).toBeVisible();
 });

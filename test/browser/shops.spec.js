@@ -101,3 +101,17 @@ test('Shop detail shows the rating, offers and reviews', async ({ testServer, op
   await page.getByRole('tab', { name: 'Reviews' }).click();
   await expect(getText(page, 'Phone ending 21')).toBeVisible();
 });
+
+test('Back stays on screen when Shop detail is scrolled', async ({ testServer, openApp }) => {
+  const { customer } = await createReviewedShop(testServer);
+  const page = await openShops(openApp, {
+    account: customer,
+    viewport: { width: 320, height: 480 },
+  });
+  await getShopRows(page).click();
+
+  await getByTestId(page, 'offer-row').scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('heading', { name: 'Shop details' })).toBeVisible();
+  await expect(getButton(page, 'Back')).toBeInViewport();
+});

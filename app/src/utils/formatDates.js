@@ -20,6 +20,14 @@ export function formatDate(date) {
   return applyPattern(date, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
 }
 
+/** Returns `{ startDate, endDate }` formatted, both with the year when their years differ. */
+export function formatDateRange(startDate, endDate) {
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const formatBound = (date) =>
+    isSameYear ? formatDate(date) : applyPattern(date, 'dayMonthYear');
+  return { startDate: formatBound(startDate), endDate: formatBound(endDate) };
+}
+
 /** Formats a China date or a YYYY-MM month as "Aug 2027". */
 export function formatMonth(date) {
   return applyPattern(date, 'monthYear');

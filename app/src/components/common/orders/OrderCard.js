@@ -17,17 +17,16 @@ import { Row } from '../layout/Row';
 import { TextColumn } from '../layout/TextColumn';
 import { OrderThumbnail } from './OrderThumbnail';
 
-function formatRoute({ sender, recipient }, language) {
-  return [sender, recipient]
-    .map(({ regionCode }) => findDistrict(regionCode).city[language])
-    .join(' → ');
+function formatRoute(t, { sender, recipient }, language) {
+  const getCityName = ({ regionCode }) => findDistrict(regionCode).city[language];
+  return t('orders.route', { from: getCityName(sender), to: getCityName(recipient) });
 }
 
 /** The ticket card of an order list. `children` go above the dashed line, `actions` below it. */
 export function OrderCard({ order, subtitle, amountLabel, isUnseen, onPress, actions, children }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const route = order.mailing?.sender && formatRoute(order.mailing, language);
+  const route = order.mailing?.sender && formatRoute(t, order.mailing, language);
 
   return (
     <Card testID="order-card">

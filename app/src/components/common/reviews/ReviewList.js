@@ -13,15 +13,15 @@ function renderReview({ item }) {
   );
 }
 
-/** The paged reviews at `path`. A null `stars` lists all; `ListHeaderComponent` is an element. */
-export function ReviewList({ path, stars = null, ListHeaderComponent }) {
+/** The paged reviews at `path`. A null `stars` lists all; other props go to the list. */
+export function ReviewList({ path, stars = null, ...listProps }) {
   const { t } = useTranslation();
   const query = usePagedQuery(path, { params: { stars } });
   return (
     <QueryListWithHeader
       query={query}
       renderItem={renderReview}
-      ListHeaderComponent={ListHeaderComponent}
+      {...listProps}
       emptyState={
         <EmptyState
           icon="star-outline"

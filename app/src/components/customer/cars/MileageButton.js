@@ -7,17 +7,19 @@ import { MileageForm } from './MileageForm';
 export function MileageButton({ car }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const hasMileage = car.mileageKm !== null;
+  const label = hasMileage ? t('cars.mileage.update') : t('cars.mileage.add');
   return (
     <>
       <Button
         isCompact
         variant="neutral"
         icon="speedometer-outline"
-        title={t('cars.mileage.button')}
-        label={t('cars.mileage.update')}
+        title={hasMileage ? t('cars.mileage.button') : label}
+        label={label}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={t('cars.mileage.update')}>
+      <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={label}>
         <MileageForm car={car} onSaved={() => setIsOpen(false)} />
       </Sheet>
     </>

@@ -1,10 +1,7 @@
 import { formatCents } from '@milepost/rules/money';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../../constants/theme';
 import { formatCouponTerms } from '../../../utils/formatValues';
-import { Notice } from '../../common/feedback/Notice';
+import { PinnedNotice } from './PinnedNotice';
 
 function describeChange(t, { type, fromCents = 0, toCents = 0, stock, coupon }) {
   return t(`checkout.changes.${type}`, {
@@ -30,36 +27,15 @@ function getNoticeProps(t, { changes, quote, isUnconfirmed }, isDelisted) {
     return { tone: 'red', title, message: t('checkout.delistedMessage') };
   }
   if (quote.stock === 0) {
-    return { tone: 'red', title: t('checkout.soldOut'), message: t('checkout.soldOutMessage') };
+    return { tone: 'red', title: t('offers.soldOut'), message: t('checkout.soldOutMessage') };
   }
   if (changes.length === 0) return null;
   const message = changes.map((change) => describeChange(t, change)).join('\n');
   return { title: t('checkout.changes.title'), message };
 }
 
-/** Stays beside the total, outside the form's scroll view, so that it cannot be missed. */
 export function CheckoutNotice({ checkout, isDelisted }) {
   const { t } = useTranslation();
   const noticeProps = getNoticeProps(t, checkout, isDelisted);
-  const message = noticeProps?.message;
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  if (!noticeProps) return null;
-  return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={styles.viewport}
-      contentContainerStyle={styles.content}
-    >
-      <Notice icon="alert-circle" {...noticeProps} />
-    </ScrollView>
-  );
+  return noticeProps && <PinnedNotice {...noticeProps} />;
 }
-
-const styles = StyleSheet.create({
-  viewport: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

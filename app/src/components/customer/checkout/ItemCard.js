@@ -12,7 +12,7 @@ import { TextColumn } from '../../common/layout/TextColumn';
 import { QuantityStepper } from './QuantityStepper';
 
 function getLimitKey(maxQty) {
-  if (maxQty === 0) return 'checkout.soldOut';
+  if (maxQty === 0) return 'offers.soldOut';
   return maxQty < MAX_ORDER_QTY ? 'checkout.quantity.lowStock' : 'checkout.quantity.limit';
 }
 

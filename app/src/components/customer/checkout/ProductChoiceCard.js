@@ -14,13 +14,13 @@ import { TextColumn } from '../../common/layout/TextColumn';
 import { describeCouponViolation } from './describeCouponViolation';
 
 function getBadgeProps(t, { shopId, priceCents, lowStock }, coupon) {
-  if (lowStock === 0) return { tone: 'gray', label: t('checkout.soldOut') };
+  if (lowStock === 0) return { tone: 'gray', label: t('offers.soldOut') };
   if (!coupon) return null;
   const purchase = { shopId, subtotalCents: priceCents, today: getToday() };
   const violation = findCouponViolation(coupon, purchase);
   if (violation) return { tone: 'amber', label: describeCouponViolation(coupon, violation) };
   const { totalCents } = calculateOrderPrice({ priceCents, qty: 1, coupon });
-  return { label: t('checkout.products.withCoupon', { amount: formatCents(totalCents) }) };
+  return { label: t('offers.priceWithCoupon', { price: formatCents(totalCents) }) };
 }
 
 /** A row of a shop's offer list, with what `coupon` does to its price. */

@@ -23,8 +23,8 @@ export function ProductChoiceStep({ shopId, userCouponId, carId }) {
 
   function renderCoupon() {
     if (!coupon) {
-      const isGone = couponsQuery.isSuccess && couponsQuery.fetchStatus === 'idle';
-      return isGone ? <Notice message={t('checkout.products.couponGone')} /> : null;
+      const isUnavailable = couponsQuery.isSuccess && couponsQuery.fetchStatus === 'idle';
+      return isUnavailable ? <Notice message={t('checkout.products.couponUnavailable')} /> : null;
     }
     return (
       <TicketFrame

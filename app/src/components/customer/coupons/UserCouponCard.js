@@ -64,8 +64,8 @@ export function UserCouponCard({ userCoupon }) {
           </AppText>
           <AppText variant="caption">
             {minSpendCents > 0
-              ? t('coupons.minSpend', { amount: formatCents(minSpendCents) })
-              : t('coupons.noMinSpend')}
+              ? t('offers.coupon.over', { amount: formatCents(minSpendCents) })
+              : t('offers.coupon.noMinimum')}
           </AppText>
         </View>
         <Button

@@ -2,7 +2,7 @@ import { formatCents } from '@milepost/rules/money';
 import { formatInteger } from '@milepost/rules/numbers';
 import { useTranslation } from 'react-i18next';
 import { useHeldCoupon } from '../../../hooks/customer/offers/useHeldCoupon';
-import { formatDate, getToday } from '../../../utils/formatDates';
+import { formatDate, formatDateRange, getToday } from '../../../utils/formatDates';
 import { AppText } from '../../common/display/AppText';
 import { DetailRow } from '../../common/display/DetailRow';
 import { Notice } from '../../common/feedback/Notice';
@@ -29,10 +29,7 @@ export function CouponTerms({ coupon }) {
         />
         <DetailRow
           label={t('offers.coupon.validity')}
-          value={t('offers.coupon.dateRange', {
-            from: formatDate(validFrom),
-            to: formatDate(validTo),
-          })}
+          value={t('offers.coupon.dateRange', formatDateRange(validFrom, validTo))}
         />
         <DetailRow
           label={t('offers.coupon.perUserLimit')}

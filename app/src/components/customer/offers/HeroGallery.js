@@ -7,6 +7,8 @@ import { Icon } from '../../common/display/Icon';
 import { PhotoPager } from './PhotoPager';
 
 const HERO_HEIGHT = 240;
+// The page colour, fading out, keeps the status bar legible over any photo in either theme.
+const STATUS_BAR_SCRIM = [`${COLORS.page}CC`, `${COLORS.page}00`];
 
 /**
  * The top of a detail screen: photos, or an icon on a gradient, under the back button and
@@ -24,6 +26,11 @@ export function HeroGallery({ mediaKeys = [], icon, tone, trailing }) {
     >
       <Icon name={icon} size={120} color={COLORS.onFill} />
       {mediaKeys.length > 0 && <PhotoPager mediaKeys={mediaKeys} />}
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM}
+        locations={[0.4, 1]}
+        style={[styles.scrim, { height: 1.5 * insets.top }]}
+      />
       <View style={[styles.leading, { top }]}>
         <BackButton variant="surface" />
       </View>
@@ -40,6 +47,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingBottom: SPACING.lg,
   },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   leading: { position: 'absolute', left: SPACING.lg },
   trailing: { position: 'absolute', right: SPACING.lg },
   pageEdge: {

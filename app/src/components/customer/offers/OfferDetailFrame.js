@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SHADOWS, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { QueryFallback } from '../../common/feedback/QueryFallback';
 import { Header } from '../../common/layout/Header';
 import { Screen } from '../../common/layout/Screen';
 import { ScrollBody } from '../../common/layout/ScrollBody';
+import { CollapsedHeader, isHeroScrolled } from './CollapsedHeader';
 import { HeroGallery } from './HeroGallery';
-
-// Past this scroll offset, the hero's buttons start to leave the safe area.
-const HEADER_SCROLL_OFFSET = SPACING.md;
 
 /**
  * The frame of an offer's page. `hero` holds the props of its HeroGallery; without it, the frame
@@ -25,16 +23,12 @@ export function OfferDetailFrame({ query, title, hero, footer, children }) {
     );
   }
 
-  function handleScroll({ nativeEvent }) {
-    setIsScrolled(nativeEvent.contentOffset.y > HEADER_SCROLL_OFFSET);
-  }
-
   return (
     <Screen query={query} footer={footer}>
       <ScrollBody
         query={query}
         scrollEventThrottle={32}
-        onScroll={handleScroll}
+        onScroll={(event) => setIsScrolled(isHeroScrolled(event))}
         contentStyle={styles.scrollContent}
       >
         <View aria-hidden={isScrolled}>
@@ -42,11 +36,7 @@ export function OfferDetailFrame({ query, title, hero, footer, children }) {
         </View>
         <View style={styles.content}>{children}</View>
       </ScrollBody>
-      {isScrolled && (
-        <View style={styles.header}>
-          <Header title={title} trailing={hero.trailing} />
-        </View>
-      )}
+      {isScrolled && <CollapsedHeader title={title} trailing={hero.trailing} />}
     </Screen>
   );
 }
@@ -54,12 +44,4 @@ export function OfferDetailFrame({ query, title, hero, footer, children }) {
 const styles = StyleSheet.create({
   scrollContent: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  header: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: COLORS.surface,
-    boxShadow: SHADOWS.raised,
-  },
 });

@@ -31,6 +31,7 @@ function describeCouponConditions(t, { minSpendCents, validFrom, validTo }) {
 /**
  * A product or coupon in a list; it opens the offer's page, passing `carId` on. `badge` holds the
  * props of an extra Badge, and `trailing` is a control for the top corner, such as a heart.
+ * A shop's own list omits `shop`.
  */
 export const OfferRow = memo(function OfferRow({
   offer,
@@ -41,6 +42,7 @@ export const OfferRow = memo(function OfferRow({
   badge,
   isUnavailable = false,
   trailing,
+  testID = 'offer-row',
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -55,14 +57,14 @@ export const OfferRow = memo(function OfferRow({
   }
 
   return (
-    <Card testID="offer-row" style={styles.card}>
+    <Card testID={testID} style={styles.card}>
       <Touchable disabled={isUnavailable} onPress={openOffer} style={styles.link}>
         <View style={isDimmed && styles.dimmed}>
           <Thumbnail
             mediaKey={offer.imageKey}
             icon={icon}
             tone={isUnavailable ? 'gray' : tone}
-            size={84}
+            size={shop ? 84 : 56}
           />
         </View>
         <TextColumn>
@@ -74,11 +76,13 @@ export const OfferRow = memo(function OfferRow({
             >
               {offer.title}
             </AppText>
-            <AppText variant="caption" numberOfLines={1}>
-              {shop.name}
-            </AppText>
+            {shop && (
+              <AppText variant="caption" numberOfLines={1}>
+                {shop.name}
+              </AppText>
+            )}
           </View>
-          {!isUnavailable && (
+          {shop && !isUnavailable && (
             <RatingLine shop={shop} detail={distanceKm !== null && formatDistance(distanceKm)} />
           )}
           {!isUnavailable && isCoupon && (

@@ -5,8 +5,8 @@ import { EmptyState } from '../../common/feedback/EmptyState';
 import { QueryListWithHeader } from '../../common/layout/QueryListWithHeader';
 import { OfferRow } from './OfferRow';
 
-/** One shop's offers. `ListHeaderComponent` is an element, which also shows while they load. */
-export function ShopOfferList({ shopId, ListHeaderComponent }) {
+/** One shop's offers. Each opens with `carId` chosen. Other props go to QueryListWithHeader. */
+export function ShopOfferList({ shopId, carId, ...listProps }) {
   const { t } = useTranslation();
   const query = useShopOffers(shopId);
   const getCouponPriceCents = useCouponPricing(query.data?.items);
@@ -14,13 +14,9 @@ export function ShopOfferList({ shopId, ListHeaderComponent }) {
   return (
     <QueryListWithHeader
       query={query}
-      ListHeaderComponent={ListHeaderComponent}
+      {...listProps}
       renderItem={({ item }) => (
-        <OfferRow
-          offer={item}
-          shop={query.data.shops[0]}
-          couponPriceCents={getCouponPriceCents(item)}
-        />
+        <OfferRow offer={item} carId={carId} couponPriceCents={getCouponPriceCents(item)} />
       )}
       emptyState={
         <EmptyState

@@ -41,10 +41,8 @@ export function OrderDetailBody({ order }) {
         order={order}
         totalLabel={isOpen ? t(`orders.payment.${getHandoverType(order)}`) : undefined}
       />
-      <OrderActionButton
-        action={nextAction === 'cancel' ? 'cancel' : 'orderAgain'}
-        {...actionProps}
-      />
+      {nextAction === 'cancel' && <OrderActionButton action="cancel" {...actionProps} />}
+      {!isOpen && <OrderActionButton action="orderAgain" {...actionProps} />}
     </>
   );
 }

@@ -12,15 +12,20 @@ import { Row } from '../../common/layout/Row';
 import { TextColumn } from '../../common/layout/TextColumn';
 
 /** Opens Shop detail and calls the shop. `shop` may be an order's snapshot with the shop's `id`. */
-export function ShopCard({ shop, distanceKm = null }) {
+export function ShopCard({ shop, distanceKm = null, carId }) {
   const navigation = useNavigation();
+
+  function openShop() {
+    const { name, params } = navigation.getState().routes.at(-2) ?? {};
+    const isOpenedFromShop = name === 'ShopDetail' && params.shopId === shop.id;
+    if (isOpenedFromShop) navigation.popTo('ShopDetail', { shopId: shop.id, carId });
+    else navigation.navigate('ShopDetail', { shopId: shop.id, carId });
+  }
+
   return (
     <Card>
       <Row>
-        <Touchable
-          onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
-          style={styles.link}
-        >
+        <Touchable onPress={openShop} style={styles.link}>
           <Thumbnail
             mediaKey={shop.photoKeys?.[0]}
             {...SHOP_CATEGORY_APPEARANCE[shop.category ?? 'other']}

@@ -10,24 +10,18 @@ import { Badge } from '../../common/display/Badge';
 import { Card } from '../../common/layout/Card';
 import { Row } from '../../common/layout/Row';
 import { TextColumn } from '../../common/layout/TextColumn';
-import { FavoriteButton } from '../favorites/FavoriteButton';
 import { HeroGallery } from '../offers/HeroGallery';
 import { ShopFigures } from './ShopFigures';
 
 /** The header of Shop detail's padded list, which ends with `children`. */
-export function ShopOverview({ shop, children }) {
+export function ShopOverview({ shop, favoriteButton, isScrolled, children }) {
   const { t } = useTranslation();
   const { getDistanceKm } = useBrowsingCity();
   const { icon, tone } = SHOP_CATEGORY_APPEARANCE[shop.category];
   return (
     <View style={styles.overview}>
-      <View style={styles.hero}>
-        <HeroGallery
-          mediaKeys={shop.photoKeys}
-          icon={icon}
-          tone={tone}
-          trailing={<FavoriteButton targetType="shop" targetId={shop.id} variant="surface" />}
-        />
+      <View aria-hidden={isScrolled} style={styles.hero}>
+        <HeroGallery mediaKeys={shop.photoKeys} icon={icon} tone={tone} trailing={favoriteButton} />
       </View>
       <Row isSpread canWrap>
         <AppText role="heading" variant="title">

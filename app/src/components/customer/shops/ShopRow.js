@@ -25,7 +25,7 @@ export function ShopRow({ shop, distanceKm = null, isUnavailable = false, traili
         onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
         style={styles.link}
       >
-        <View style={isUnavailable && styles.faded}>
+        <View style={isUnavailable && styles.dimmed}>
           <Thumbnail
             mediaKey={shop.photoKeys[0]}
             icon={icon}
@@ -61,5 +61,5 @@ export function ShopRow({ shop, distanceKm = null, isUnavailable = false, traili
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  faded: { opacity: 0.5 },
+  dimmed: { opacity: 0.5 },
 });

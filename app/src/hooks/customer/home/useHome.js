@@ -6,7 +6,7 @@ import { useCityPrompt } from '../city/useCityPrompt';
 import { useIsCityEmpty } from '../city/useIsCityEmpty';
 import { useCityOffers } from '../offers/useCityOffers';
 
-/** Finds the city and prefetches its offers. `activeQueries.refetch` refreshes every card on Home. */
+/** Finds the city and reads its offers. `activeQueries.refetch` refreshes every card on Home. */
 export function useHome() {
   const queryClient = useQueryClient();
   useCityDetection();
@@ -18,7 +18,7 @@ export function useHome() {
   const isCityEmpty = useIsCityEmpty(cityOffers);
 
   return {
-    offersQuery: cityOffers.query,
+    cityOffers,
     isCityEmpty,
     activeQueries: {
       refetch: (options) => queryClient.refetchQueries({ type: 'active' }, options),

@@ -7,8 +7,6 @@ import { useSchemaForm } from '../../common/useSchemaForm';
 import { useAddresses } from '../addresses/useAddresses';
 import { useCityShops } from '../shops/useCityShops';
 
-export const MAILING_DRAFT_KEY = 'mailing';
-
 const DEFAULT_VALUES = {
   senderAddressId: null,
   recipientAddressId: null,
@@ -23,10 +21,10 @@ const DEFAULT_VALUES = {
  * Returns the drafted `form`, with the default address as its sender and the nearest shop chosen.
  * `parcelShops` is undefined until there is a sender and `shopsQuery` has loaded.
  */
-export function useMailingForm() {
+export function useMailingForm({ draftKey, initialValues }) {
   const form = useSchemaForm(mailingOrderSchema, {
-    defaultValues: DEFAULT_VALUES,
-    draftKey: MAILING_DRAFT_KEY,
+    defaultValues: { ...DEFAULT_VALUES, ...initialValues },
+    draftKey,
   });
   const { control, setValue, clearErrors } = form;
   const [senderId, recipientId, shopId] = useWatch({

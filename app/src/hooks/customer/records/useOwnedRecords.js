@@ -1,10 +1,11 @@
 // An owned record is a car or an address: an account has a few, and exactly one is the default.
 import { MAX_PAGE_SIZE } from '@milepost/rules/limits';
-import { buildQueryKey } from '../../../api/queryOptions';
+import { buildQueryKey, buildQueryOptions } from '../../../api/queryOptions';
 import { useApiQuery } from '../../common/useApiQuery';
 
 // One page exceeds the limit per account.
 const LIST_PARAMS = { limit: MAX_PAGE_SIZE };
+const LIST_META = { isPinned: true };
 
 function sortDefaultFirst({ items }) {
   const defaultRecords = items.filter((record) => record.isDefault);
@@ -16,9 +17,15 @@ export function useOwnedRecords(path, options) {
   return useApiQuery(path, {
     params: LIST_PARAMS,
     select: sortDefaultFirst,
-    meta: { isPinned: true },
+    meta: LIST_META,
     ...options,
   });
+}
+
+/** Resolves to all the records at `path`, from the cache while it is fresh. */
+export async function fetchOwnedRecords(queryClient, path) {
+  const queryOptions = { ...buildQueryOptions(path, LIST_PARAMS), meta: LIST_META };
+  return (await queryClient.fetchQuery(queryOptions)).items;
 }
 
 /** Returns whether a record of `query` other than `recordId` is the default. */

@@ -9,14 +9,16 @@ import { ScrollBody } from '../../../components/common/layout/ScrollBody';
 import { DueReminderCards } from '../../../components/customer/cars/DueReminderCards';
 import { CityButton } from '../../../components/customer/city/CityButton';
 import { EmptyCityState } from '../../../components/customer/city/EmptyCityState';
+import { AddCarCard } from '../../../components/customer/home/AddCarCard';
 import { CategoryTile } from '../../../components/customer/home/CategoryTile';
+import { FeaturedOffers } from '../../../components/customer/home/FeaturedOffers';
 import { NewsCarousel } from '../../../components/customer/news/NewsCarousel';
 import { OpenOrderCards } from '../../../components/customer/orders/OpenOrderCards';
 import { useHome } from '../../../hooks/customer/home/useHome';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { offersQuery, isCityEmpty, activeQueries } = useHome();
+  const { cityOffers, isCityEmpty, activeQueries } = useHome();
 
   const header = (
     <DarkHeader>
@@ -33,7 +35,7 @@ export function HomeScreen({ navigation }) {
   );
 
   return (
-    <Screen query={offersQuery} header={header}>
+    <Screen query={cityOffers.query} header={header}>
       <ScrollBody query={activeQueries}>
         {isCityEmpty && <EmptyCityState />}
         <NewsCarousel />
@@ -44,6 +46,8 @@ export function HomeScreen({ navigation }) {
         </View>
         <OpenOrderCards />
         <DueReminderCards />
+        <AddCarCard />
+        <FeaturedOffers cityOffers={cityOffers} />
       </ScrollBody>
     </Screen>
   );

@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components/common/controls/SubmitButton';
 import { IconLine } from '../../../components/common/display/IconLine';
-import { Notice } from '../../../components/common/feedback/Notice';
 import { Card } from '../../../components/common/layout/Card';
 import { Header } from '../../../components/common/layout/Header';
 import { Screen } from '../../../components/common/layout/Screen';
 import { ScrollBody } from '../../../components/common/layout/ScrollBody';
+import { PinnedNotice } from '../../../components/customer/checkout/PinnedNotice';
 import { FeeFooter } from '../../../components/customer/mailing/FeeFooter';
 import { ParcelCard } from '../../../components/customer/mailing/ParcelCard';
 import { ParcelShopCard } from '../../../components/customer/mailing/ParcelShopCard';
 import { RouteCards } from '../../../components/customer/mailing/RouteCards';
 import { useSubmitOrder } from '../../../hooks/customer/checkout/useSubmitOrder';
-import { MAILING_DRAFT_KEY, useMailingForm } from '../../../hooks/customer/mailing/useMailingForm';
+import { useMailingForm } from '../../../hooks/customer/mailing/useMailingForm';
 import { showErrorToast } from '../../../utils/toasts';
 
-export function MailingScreen() {
+export function MailingScreen({ route }) {
+  const { draftKey = 'mailing', initialValues } = route.params ?? {};
   const { t } = useTranslation();
-  const { form, senderCity, shopsQuery, parcelShops } = useMailingForm();
+  const { form, senderCity, shopsQuery, parcelShops } = useMailingForm({ draftKey, initialValues });
   const submission = useSubmitOrder({
     path: '/orders/mailing',
-    draftKey: MAILING_DRAFT_KEY,
+    draftKey,
     invalidates: ['/shops'],
     form,
   });
@@ -36,19 +37,13 @@ export function MailingScreen() {
           <SubmitButton
             title={t('mailing.submit')}
             disabled={parcelShops?.length === 0}
-            isLoading={submission.isPending}
+            isLoading={submission.isPending || submission.isSuccess}
             onPress={submitOrder}
           />
         </FeeFooter>
       }
     >
       <ScrollBody>
-        {submission.isUnconfirmed && (
-          <Notice
-            title={t('checkout.unconfirmed.title')}
-            message={t('checkout.unconfirmed.message')}
-          />
-        )}
         <RouteCards form={form} />
         <ParcelShopCard
           control={form.control}
@@ -62,6 +57,12 @@ export function MailingScreen() {
           <IconLine icon="call-outline" text={t('checkout.phoneShared')} />
         </Card>
       </ScrollBody>
+      {submission.isUnconfirmed && (
+        <PinnedNotice
+          title={t('checkout.unconfirmed.title')}
+          message={t('checkout.unconfirmed.message')}
+        />
+      )}
     </Screen>
   );
 }

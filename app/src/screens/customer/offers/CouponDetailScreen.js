@@ -33,7 +33,7 @@ export function CouponDetailScreen({ route }) {
         {(coupon) => (
           <>
             <CouponTerms coupon={coupon} />
-            <OfferShopSection shop={coupon.shop} />
+            <OfferShopSection shop={coupon.shop} carId={carId} />
           </>
         )}
       </QueryBoundary>

@@ -5,8 +5,8 @@ import { CityOfferList } from '../../../components/customer/offers/CityOfferList
 import { OfferListHeader } from '../../../components/customer/offers/OfferListHeader';
 import { useCityOffers } from '../../../hooks/customer/offers/useCityOffers';
 
-function buildInitialFilters({ kind = null, searchText = '', isSearching = false } = {}) {
-  return { kind, sort: 'nearest', searchText, isSearching: isSearching || searchText !== '' };
+function buildInitialFilters({ kind = null, isSearching = false } = {}) {
+  return { kind, sort: 'nearest', searchText: '', isSearching };
 }
 
 export function OfferListScreen({ route }) {

@@ -21,13 +21,15 @@ export function ProductDetailScreen({ route }) {
   const { t } = useTranslation();
   const { query, summary, detail } = useOfferDetail('product', productId);
   const [carId, setCarId] = useRecordChoice(useCars(), route.params.carId);
+  // `carId` is null until the cars load, which the next screen would read as "no car".
+  const carIdParam = carId ?? route.params.carId;
 
   const hero = summary && {
     ...KIND_APPEARANCE[summary.kind],
     mediaKeys: summary.imageKeys,
     trailing: <FavoriteButton variant="surface" targetType="product" targetId={productId} />,
   };
-  const footer = detail && <ProductFooter product={detail} carId={carId ?? route.params.carId} />;
+  const footer = detail && <ProductFooter product={detail} carId={carIdParam} />;
 
   return (
     <OfferDetailFrame query={query} title={t('offers.product.title')} hero={hero} footer={footer}>
@@ -41,7 +43,7 @@ export function ProductDetailScreen({ route }) {
               <CouponTicket key={coupon.id} coupon={coupon} />
             ))}
             {requiresCar(product) && <CarPickerCard carId={carId} onChange={setCarId} />}
-            <OfferShopSection shop={product.shop} />
+            <OfferShopSection shop={product.shop} carId={carIdParam} />
           </>
         )}
       </QueryBoundary>

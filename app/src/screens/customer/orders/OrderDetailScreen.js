@@ -18,7 +18,8 @@ export function OrderDetailScreen({ route }) {
       query={query}
       header={
         <Header
-          title={number ? t('orders.detailTitle', { number }) : t('orders.detailFallbackTitle')}
+          title={t('orders.detailTitle')}
+          subtitle={number}
           trailing={
             status && (
               <View testID="order-status" aria-live="polite">

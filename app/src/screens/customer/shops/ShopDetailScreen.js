@@ -5,38 +5,55 @@ import { QueryFallback } from '../../../components/common/feedback/QueryFallback
 import { Header } from '../../../components/common/layout/Header';
 import { Screen } from '../../../components/common/layout/Screen';
 import { ReviewList } from '../../../components/common/reviews/ReviewList';
+import { FavoriteButton } from '../../../components/customer/favorites/FavoriteButton';
+import {
+  CollapsedHeader,
+  isHeroScrolled,
+} from '../../../components/customer/offers/CollapsedHeader';
 import { ShopOfferList } from '../../../components/customer/offers/ShopOfferList';
 import { ShopOverview } from '../../../components/customer/shops/ShopOverview';
 import { ShopTabs } from '../../../components/customer/shops/ShopTabs';
 import { useShop } from '../../../hooks/customer/shops/useShop';
 
 export function ShopDetailScreen({ route }) {
-  const { shopId } = route.params;
+  const { shopId, carId } = route.params;
   const { t } = useTranslation();
   const [tab, setTab] = useState('offers');
+  const [isScrolled, setIsScrolled] = useState(false);
   const shopQuery = useShop(shopId);
   const shop = getUsableData(shopQuery);
 
   if (!shop) {
     return (
-      <Screen header={<Header title={t('common.tabs.Shop')} />} query={shopQuery}>
+      <Screen header={<Header title={t('shops.detailTitle')} />} query={shopQuery}>
         <QueryFallback query={shopQuery} />
       </Screen>
     );
   }
 
-  const overview = (
-    <ShopOverview shop={shop}>
-      <ShopTabs value={tab} onChange={setTab} />
-    </ShopOverview>
-  );
+  function selectTab(nextTab) {
+    // Each tab mounts its own list, at scroll offset 0.
+    if (nextTab !== tab) setIsScrolled(false);
+    setTab(nextTab);
+  }
+
+  const favoriteButton = <FavoriteButton targetType="shop" targetId={shopId} variant="surface" />;
+  const listProps = {
+    ListHeaderComponent: (
+      <ShopOverview shop={shop} favoriteButton={favoriteButton} isScrolled={isScrolled}>
+        <ShopTabs value={tab} onChange={selectTab} />
+      </ShopOverview>
+    ),
+    onScroll: (event) => setIsScrolled(isHeroScrolled(event)),
+  };
   return (
     <Screen query={shopQuery}>
       {tab === 'offers' ? (
-        <ShopOfferList shopId={shopId} ListHeaderComponent={overview} />
+        <ShopOfferList shopId={shopId} carId={carId} {...listProps} />
       ) : (
-        <ReviewList path={`/shops/${shopId}/reviews`} ListHeaderComponent={overview} />
+        <ReviewList path={`/shops/${shopId}/reviews`} {...listProps} />
       )}
+      {isScrolled && <CollapsedHeader title={t('shops.detailTitle')} trailing={favoriteButton} />}
     </Screen>
   );
 }

@@ -22,6 +22,12 @@
         display: flex;
         height: 100%;
       }
+      /* A covered screen keeps its layout, as on a phone. With `display: none`, a list would measure
+         each row as 0 high and mount all of them. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -194,6 +194,18 @@ test('a list of 10,000 offers mounts under 60 rows', async ({ testServer, openAp
   expect(await getOfferRows(page).count()).toBeLessThan(60);
 });
 
+test('a list under an offer’s page mounts no further rows', async ({ testServer, openApp }) => {
+  const { merchant, customer } = await createOrderFixture(testServer);
+  await insertProducts(testServer, merchant.shop, 300);
+  const page = await openApp({ account: customer });
+  await getButton(page, 'Car shops').click();
+
+  await getText(page, 'Part 2', { exact: true }).click();
+
+  await expect(getButton(page, 'Order')).toBeVisible();
+  expect(await page.getByTestId('offer-row').count()).toBeLessThan(60);
+});
+
 test.describe('after an offline restart with over 200 offers', () => {
   async function restartOffline({ testServer, openApp }) {
     const { customer, eastMerchant } = await createTwoShopFixture(testServer);

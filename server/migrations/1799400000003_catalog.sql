@@ -17,6 +17,7 @@ CREATE TABLE products (
 ) WITH (fillfactor = 80);
 CREATE INDEX ON products (shop_id, created_at, id);
 CREATE INDEX ON products (shop_id, status, created_at, id);
+CREATE INDEX ON products (shop_id) WHERE kind = 'mailing';
 
 CREATE TABLE coupons (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -8,7 +8,7 @@ CREATE TABLE user_coupons (
   claimed_at timestamptz(3) NOT NULL,
   CONSTRAINT user_coupons_unique_idempotency_key UNIQUE (user_id, idempotency_key)
 );
-CREATE INDEX ON user_coupons (user_id, coupon_id);
+CREATE INDEX ON user_coupons (coupon_id, user_id);
 
 CREATE SEQUENCE order_numbers MAXVALUE 99999999 CYCLE;
 
@@ -57,6 +57,8 @@ CREATE INDEX ON orders (shop_id, created_at, id);
 CREATE INDEX ON orders (shop_id, redeem_code);
 CREATE INDEX ON orders (shop_id, status, created_at, id);
 CREATE INDEX ON orders (shop_id, completed_at) WHERE status = 'Completed';
+-- Deleting a product, a car or an address looks for the orders that reference it.
+CREATE INDEX ON orders (product_id);
 CREATE INDEX ON orders (car_id) WHERE car_id IS NOT NULL;
 CREATE INDEX ON orders (address_id) WHERE address_id IS NOT NULL;
 CREATE UNIQUE INDEX orders_unique_open_code ON orders (shop_id, redeem_code)

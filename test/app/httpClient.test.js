@@ -1,7 +1,9 @@
 import { api, httpClient } from '@milepost/app/src/api/httpClient';
+import { buildQueryOptions } from '@milepost/app/src/api/queryOptions';
 import { setServerUrl } from '@milepost/app/src/api/serverUrl';
 import { store } from '@milepost/app/src/store';
 import { endSession, selectUser, setSession } from '@milepost/app/src/store/sessionSlice';
+import { QueryClient } from '@tanstack/react-query';
 import { AxiosError, getAdapter } from 'axios';
 import { setUpFixtureServer } from './support/fixtureServer.js';
 
@@ -80,4 +82,20 @@ test.each([
   adapterSpy.mockImplementationOnce(async (config) => ({ status: 200, data, config }));
 
   await expect(api.get('/cars')).rejects.toMatchObject({ code: 'UNEXPECTED_RESPONSE' });
+});
+
+test('a record that answered 404 stays removed when a later refetch fails', async () => {
+  store.dispatch(setSession(fixtures.customer));
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, networkMode: 'always' } },
+  });
+  const queryOptions = buildQueryOptions(`/news/${fixtures.product.id}`);
+  queryClient.setQueryData(queryOptions.queryKey, { title: 'Withdrawn' });
+  await queryClient.prefetchQuery(queryOptions);
+
+  adapterSpy.mockImplementationOnce(async (config) => {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+
+  await expect(queryClient.fetchQuery(queryOptions)).rejects.toMatchObject({ status: 404 });
 });

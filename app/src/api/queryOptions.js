@@ -13,7 +13,15 @@ export function buildQueryKey(path, params) {
 export function buildQueryOptions(path, params) {
   return {
     queryKey: buildQueryKey(path, params),
-    queryFn: ({ signal }) => api.get(path, { params, signal }),
+    async queryFn({ client, queryKey, signal }) {
+      const previousError = client.getQueryState(queryKey).error;
+      try {
+        return await api.get(path, { params, signal });
+      } catch (error) {
+        // Only a success may replace a 404: any other error would show the removed record again.
+        throw previousError?.status === 404 ? previousError : error;
+      }
+    },
   };
 }
 

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: 10,
     borderRadius: RADII.tile - SPACING.xs,
   },
   selectedSegment: { backgroundColor: COLORS.surface, boxShadow: SHADOWS.raised },

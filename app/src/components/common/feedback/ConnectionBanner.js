@@ -2,7 +2,7 @@ import { getChinaDate, getChinaTime } from '@milepost/rules/chinaTime';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, SPACING } from '../../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useManualRefetch } from '../../../hooks/common/useManualRefetch';
 import { formatDate, getToday } from '../../../utils/formatDates';
@@ -29,7 +29,10 @@ export function ConnectionBanner({ query, isUnderStatusBar }) {
   if (isOnline && !(hasSavedData && query.isError && query.error.code !== 'OFFLINE')) return null;
 
   return (
-    <Row gap="sm" style={[styles.banner, isUnderStatusBar && { marginTop: insets.top }]}>
+    <Row
+      gap="sm"
+      style={[styles.banner, isUnderStatusBar && { marginTop: insets.top + SPACING.sm }]}
+    >
       <Icon name={isOnline ? 'alert-circle' : 'cloud-offline'} size={16} color={COLORS.onFill} />
       <Row accessible role="alert" canWrap gap="sm" style={styles.message}>
         <AppText variant="captionStrong" color={COLORS.onFill}>
@@ -60,7 +63,14 @@ export function ConnectionBanner({ query, isUnderStatusBar }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, backgroundColor: COLORS.darkFill },
+  banner: {
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.tile,
+    backgroundColor: COLORS.darkFill,
+  },
   message: { flex: 1, rowGap: 0, paddingVertical: SPACING.xs },
   retry: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -13,7 +13,7 @@ import {
 import { createOrderFixture } from '../support/orderFixtures.js';
 import { getOfferRow } from './steps/offers.js';
 import { expect } from './support/fixtures.js';
-import { getButton, getText } from './support/locators.js';
+import { getButton, getByTestId, getText } from './support/locators.js';
 import { testScreenAudit } from './support/screenAudit.js';
 
 async function publishLongOffers(testServer) {
@@ -55,7 +55,8 @@ testScreenAudit('Home and offers', async ({ testServer, openApp, t, auditScreen 
   const { customer, product, coupon } = await createBrowsingFixture(testServer);
   const longProduct = await publishLongOffers(testServer);
   const page = await openApp({ account: customer, position: { lat: 22.535, lng: 113.947 } });
-  await expect(getText(page, product.title)).toBeVisible();
+  await expect(getByTestId(page, 'open-order-card')).toBeVisible();
+  await expect(getByTestId(page, 'featured-offer').first()).toBeVisible();
   await auditScreen(page, 'home');
 
   await getButton(page, t('common.kinds.vehicle')).click();

@@ -31,14 +31,16 @@ function aggregateShopItems(table, jsonRow, condition) {
   )`;
 }
 
-function selectShopsWithOffers({ db, clock }) {
+/** With a `kind`, the products of other kinds are not read. */
+function selectShopsWithOffers({ db, clock }, kind) {
   const today = getChinaDate(clock.now());
+  const isProductSelected = kind ? sql`${isProductListed()} and kind = ${kind}` : isProductListed();
   const productRow = buildJsonRow('products', PRODUCT_OFFER_COLUMNS);
   const couponRow = buildJsonRow('coupons', COUPON_OFFER_COLUMNS);
   return db
     .selectFrom('shops')
     .select(buildJsonRow('shops', SHOP_SUMMARY_COLUMNS).as('shop'))
-    .select(aggregateShopItems('products', productRow, isProductListed()).as('products'))
+    .select(aggregateShopItems('products', productRow, isProductSelected).as('products'))
     .select(aggregateShopItems('coupons', couponRow, isCouponListed(today)).as('coupons'))
     .orderBy('shops.id');
 }
@@ -66,7 +68,9 @@ function buildOfferList(shopRows, kind) {
 }
 
 export async function listCityOffers(context, cityCode, kind) {
-  const shopRows = await selectShopsWithOffers(context).where(isShopListedIn(cityCode)).execute();
+  const shopRows = await selectShopsWithOffers(context, kind)
+    .where(isShopListedIn(cityCode))
+    .execute();
   return buildOfferList(shopRows, kind);
 }
 

@@ -30,9 +30,16 @@ export function createCityListCache({ db, clock }) {
     perf: { now: () => clock.now().getTime() },
     // An entry evicted while it is being built must still answer the requests that wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleBody, { context: { listKey, buildList } }) =>
-      enqueueBuild(listKey, async () => compressBody(await buildList())),
+    fetchMethod: (_key, _staleBody, { context: list }) =>
+      enqueueBuild(list.listKey, () => rebuildBody(list)),
   });
+
+  async function rebuildBody({ listKey, buildList }) {
+    const supersededKeys = [...cache.keys()].filter((key) => key.startsWith(`${listKey}|`));
+    for (const key of supersededKeys) cache.delete(key);
+    cache.purgeStale();
+    return compressBody(await buildList());
+  }
 
   return {
     /** Returns the list's compressed body. Concurrent misses share one call of `buildList`. */

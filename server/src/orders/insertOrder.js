@@ -33,6 +33,11 @@ const INSERTED_COLUMNS = [
   'createdAt',
 ];
 
+const TRANSITION_COLUMNS = ['reason', 'mileageKm', 'acceptedAt', 'completedAt', 'cancelledAt'];
+const EMPTY_ORDER = Object.fromEntries(
+  [...INSERTED_COLUMNS, ...TRANSITION_COLUMNS].map((column) => [column, null]),
+);
+
 const parameters = Object.fromEntries(
   [...INSERTED_COLUMNS, 'shopOwnerId', 'priceCents'].map((name) => [name, createPlaceholder(name)]),
 );
@@ -66,8 +71,7 @@ const INSERT_FROM_RESERVATION = sql`
   insert into orders (number, updated_at, ${sql.join(INSERTED_COLUMNS.map(sql.ref))})
   select ${ORDER_NUMBER}, ${parameters.createdAt}, ${sql.join(INSERTED_COLUMNS.map(createPlaceholder))}
   from reservation
-  returning id, number, status, ${sql.join(INSERTED_COLUMNS.map(sql.ref))},
-    reason, mileage_km, updated_at, accepted_at, completed_at, cancelled_at`;
+  returning id, number, status, updated_at`;
 
 const insertProductOrder = definePreparedQuery(
   'insert_product_order',
@@ -97,8 +101,8 @@ const insertMailingOrder = definePreparedQuery(
 export async function insertOrder(db, draft) {
   const executeInsert = draft.mailing ? insertMailingOrder : insertProductOrder;
   try {
-    const [order] = await executeInsert(db, draft);
-    return order;
+    const [generatedColumns] = await executeInsert(db, draft);
+    return generatedColumns && { ...EMPTY_ORDER, ...draft, ...generatedColumns };
   } catch (error) {
     if (CONTENDED_CONSTRAINTS.some((name) => isUniqueViolation(error, name))) return undefined;
     throw error;

@@ -12,8 +12,9 @@ function buildInitialFilters({ kind = null, isSearching = false } = {}) {
 export function OfferListScreen({ route }) {
   const cityOffers = useCityOffers();
   const [filters, setFilters] = useState(buildInitialFilters(route.params));
-  // The header responds first. The rows follow in a later task, on mount too.
-  const listFilters = useDeferredValue(filters, null);
+  // The header responds first, and the rows follow in a later task. On mount they wait only for a
+  // search, which builds an index.
+  const listFilters = useDeferredValue(filters, filters.isSearching ? null : filters);
 
   function updateFilters(changes) {
     setFilters({ ...filters, ...changes });

@@ -8,12 +8,10 @@ export function getOfferRow(page, title) {
   return getOfferRows(page).filter({ hasText: title });
 }
 
-/** Returns the rendered rows' titles from top to bottom. Recycling makes the DOM order differ. */
+/** Returns the rendered rows' titles from top to bottom. */
 export function listOfferTitles(page) {
   return getOfferRows(page).evaluateAll((rows) =>
-    rows
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((row) => row.querySelector('[dir="auto"]:not([aria-hidden])').textContent),
+    rows.map((row) => row.querySelector('[dir="auto"]:not([aria-hidden])').textContent),
   );
 }
 

@@ -6,7 +6,6 @@ export function RemoteImage({ mediaKey, isThumbnail, label = '', style }) {
   return (
     <Image
       source={getMediaUrl(mediaKey, { isThumbnail })}
-      recyclingKey={mediaKey}
       cachePolicy="memory-disk"
       contentFit="cover"
       accessible={label !== ''}

@@ -19,7 +19,7 @@ function describeSavedData(t, savedAt) {
 }
 
 /** Shows while the app is offline, or while `query` displays old data after a failed refetch. */
-export function ConnectionBanner({ query, isUnderStatusBar }) {
+export function ConnectionBanner({ query, isAtBottomEdge }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -31,7 +31,7 @@ export function ConnectionBanner({ query, isUnderStatusBar }) {
   return (
     <Row
       gap="sm"
-      style={[styles.banner, isUnderStatusBar && { marginTop: insets.top + SPACING.sm }]}
+      style={[styles.banner, isAtBottomEdge && { marginBottom: insets.bottom + SPACING.sm }]}
     >
       <Icon name={isOnline ? 'alert-circle' : 'cloud-offline'} size={16} color={COLORS.onFill} />
       <Row accessible role="alert" canWrap gap="sm" style={styles.message}>

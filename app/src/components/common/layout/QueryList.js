@@ -1,15 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme';
 import { useRefreshControl } from '../../../hooks/common/useRefreshControl';
 import { LoadingState } from '../feedback/LoadingState';
 import { QueryBoundary } from '../feedback/QueryBoundary';
 
-// Anchoring would keep a row that arrives at the top of the list out of view.
-const SCROLL_ANCHORING = { disabled: true };
+// One screen of rows, and the number of screen heights that stay mounted.
+const BATCH_ROW_COUNT = 6;
+const WINDOW_SCREEN_COUNT = 7;
 
 function getItemId(item) {
   return item.id;
@@ -20,9 +20,8 @@ function RowSeparator() {
 }
 
 /**
- * A recycling list of `query.data.items`, or of `items` derived from them, with loading, error and
- * empty states, pull to refresh and paging. Other props go to FlashList. Rows are recycled, so a row
- * must not keep state of its own.
+ * A virtualized list of `query.data.items`, or of `items` derived from them, with loading, error
+ * and empty states, pull to refresh and paging. Other props go to FlatList.
  */
 export function QueryList({ query, items, emptyState, ref, ...listProps }) {
   const insets = useSafeAreaInsets();
@@ -41,7 +40,7 @@ export function QueryList({ query, items, emptyState, ref, ...listProps }) {
   return (
     <QueryBoundary query={query}>
       {(data) => (
-        <FlashList
+        <FlatList
           ref={listRef}
           data={items ?? data.items}
           keyExtractor={getItemId}
@@ -51,9 +50,11 @@ export function QueryList({ query, items, emptyState, ref, ...listProps }) {
           ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
           onEndReached={loadNextPage}
           refreshControl={refreshControl}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          initialNumToRender={BATCH_ROW_COUNT}
+          maxToRenderPerBatch={BATCH_ROW_COUNT}
+          windowSize={WINDOW_SCREEN_COUNT}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
           {...listProps}
         />
       )}

@@ -8,8 +8,10 @@ export function Screen({ header, footer, query, children }) {
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header}
-      <ConnectionBanner query={query} isUnderStatusBar={!header} />
+      {header && <ConnectionBanner query={query} />}
       <View style={styles.body}>{children}</View>
+      {/* Without a header, a photo extends under the status bar and leaves no room above it. */}
+      {!header && <ConnectionBanner query={query} isAtBottomEdge={!footer} />}
       {footer}
     </KeyboardAvoidingView>
   );

@@ -79,5 +79,5 @@ export function NewsSlide({ news }) {
 const styles = StyleSheet.create({
   slide: { flex: 1, gap: SPACING.xs, overflow: 'hidden', padding: 20 },
   watermark: { position: 'absolute', right: -12, bottom: -28, opacity: 0.22 },
-  title: { maxWidth: '64%' },
+  title: { maxWidth: '60%' },
 });

@@ -15,7 +15,7 @@ export function CityOfferList({ cityOffers, filters, carId, onShowAllKinds }) {
   const getCouponPriceCents = useCouponPricing(query.data?.items);
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
 
   function renderListHeader() {

@@ -28,8 +28,7 @@ export function OrderActions({ order, onReject, ...buttonProps }) {
         onPress={() => onReject(order)}
         {...buttonProps}
       />
-      {/* The key keeps a recycled list row from inheriting another order's request. */}
-      <AcceptButton key={order.id} orderId={order.id} {...buttonProps} />
+      <AcceptButton orderId={order.id} {...buttonProps} />
     </>
   );
 }

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../../components/common/feedback/EmptyState';
@@ -25,7 +24,7 @@ export function CityPickerScreen({ navigation }) {
 
   function updateSearchText(text) {
     setSearchText(text);
-    listRef.current.scrollToTop({ animated: false });
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }
 
   function chooseCity(city) {
@@ -45,7 +44,7 @@ export function CityPickerScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={options}
         keyExtractor={({ city }) => city.code}
@@ -64,7 +63,7 @@ export function CityPickerScreen({ navigation }) {
             message={t('city.picker.noMatchMessage')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getUsableData } from '../../../components/common/feedback/QueryBoundary';
 import { QueryFallback } from '../../../components/common/feedback/QueryFallback';
@@ -20,6 +20,8 @@ export function ShopDetailScreen({ route }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('offers');
   const [isScrolled, setIsScrolled] = useState(false);
+  const listRef = useRef(null);
+  const scrollOffsetRef = useRef(0);
   const shopQuery = useShop(shopId);
   const shop = getUsableData(shopQuery);
 
@@ -32,9 +34,18 @@ export function ShopDetailScreen({ route }) {
   }
 
   function selectTab(nextTab) {
-    // Each tab mounts its own list, at scroll offset 0.
     if (nextTab !== tab) setIsScrolled(false);
     setTab(nextTab);
+  }
+
+  function handleScroll(event) {
+    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    setIsScrolled(isHeroScrolled(event));
+  }
+
+  // Each tab mounts its own list, which starts at offset 0.
+  function restoreScrollOffset() {
+    listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false });
   }
 
   const favoriteButton = <FavoriteButton targetType="shop" targetId={shopId} variant="surface" />;
@@ -44,7 +55,9 @@ export function ShopDetailScreen({ route }) {
         <ShopTabs value={tab} onChange={selectTab} />
       </ShopOverview>
     ),
-    onScroll: (event) => setIsScrolled(isHeroScrolled(event)),
+    ref: listRef,
+    onScroll: handleScroll,
+    onLayout: restoreScrollOffset,
   };
   return (
     <Screen query={shopQuery}>

@@ -43,19 +43,20 @@ function sumCompletedByDay(db, scope) {
 }
 
 function findTopProducts(db, scope) {
+  // A join would let the planner start from the products and read all of their past orders.
+  const title = sql`(select title from products where products.id = orders.product_id)`;
   return selectCompletedOrders(db, scope)
-    .innerJoin('products', 'products.id', 'orders.productId')
-    .where('products.shopId', '=', scope.shopId)
+    .where('productId', 'is not', null)
     .select(({ fn }) => [
-      'products.id as productId',
-      'products.title',
-      fn.sum('orders.qty').as('qty'),
+      'productId',
+      title.as('title'),
+      fn.sum('qty').as('qty'),
       fn.sum('totalCents').as('revenueCents'),
     ])
-    .groupBy('products.id')
+    .groupBy('productId')
     .orderBy('qty', 'desc')
     .orderBy('revenueCents', 'desc')
-    .orderBy('products.id')
+    .orderBy('productId')
     .limit(TOP_PRODUCT_COUNT)
     .execute();
 }

@@ -1,8 +1,12 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { markOrdersSeen } from '../../../store/readMarksSlice';
 import { useUnseenUpdates } from './useUnseenUpdates';
+
+function isOrdersTabSelected({ routes, index }) {
+  return routes[index].name === 'Orders';
+}
 
 /**
  * Returns the orders that the Orders tab marks as updated. The marks outlast a visit to one order's
@@ -11,13 +15,18 @@ import { useUnseenUpdates } from './useUnseenUpdates';
 export function useUpdatedOrderIds(summary) {
   const dispatch = useDispatch();
   const unseenUpdates = useUnseenUpdates(summary);
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index].name === 'Orders');
+  const navigation = useNavigation();
 
-  const wasTabSelectedRef = useRef(isTabSelected);
+  // A listener, unlike useNavigationState, does not re-render the list at each change of tab.
+  const wasTabSelectedRef = useRef(isOrdersTabSelected(navigation.getState()));
   useEffect(() => {
-    if (wasTabSelectedRef.current && !isTabSelected) dispatch(markOrdersSeen(unseenUpdates));
-    wasTabSelectedRef.current = isTabSelected;
-  }, [dispatch, isTabSelected, unseenUpdates]);
+    return navigation.addListener('state', ({ data }) => {
+      const isTabSelected = isOrdersTabSelected(data.state);
+      const hasLeftTab = wasTabSelectedRef.current && !isTabSelected;
+      if (hasLeftTab && unseenUpdates.length > 0) dispatch(markOrdersSeen(unseenUpdates));
+      wasTabSelectedRef.current = isTabSelected;
+    });
+  }, [dispatch, navigation, unseenUpdates]);
 
   return unseenUpdates.map((update) => update.id);
 }

@@ -188,9 +188,11 @@ test('a list of 10,000 offers mounts under 60 rows', async ({ testServer, openAp
   await getButton(page, 'Car shops').click();
   await getText(page, 'Part 2', { exact: true }).hover();
 
-  await page.mouse.wheel(0, 50_000);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await getText(page, /^Part \d{3}$/).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [100] });
 
-  await expect(getText(page, /^Part \d{3}$/).first()).toBeVisible();
   expect(await getOfferRows(page).count()).toBeLessThan(60);
 });
 

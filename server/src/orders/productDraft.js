@@ -28,7 +28,10 @@ function selectClaim(db, { id, userId }) {
 }
 
 function createSelector(idName) {
-  return { id: createPlaceholder(idName), userId: createPlaceholder('userId') };
+  // The subquery hides a NULL from the planner. A plan that skips that table would look cheaper than
+  // the cached one, and PostgreSQL would then plan every execution again.
+  const id = sql`(select ${createPlaceholder(idName)}::uuid)`;
+  return { id, userId: createPlaceholder('userId') };
 }
 
 // The customer's `car`, `address` and `claim` come with the product, in one round trip.

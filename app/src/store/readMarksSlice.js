@@ -11,6 +11,8 @@ export function getOrderVersion({ id, updatedAt }) {
 }
 
 function addMarks(marks, newMarks) {
+  // An unchanged array does not re-render the lists that show the marks.
+  if (newMarks.every((mark) => marks.includes(mark))) return marks;
   return [...new Set([...newMarks, ...marks])].slice(0, MAX_MARK_COUNT);
 }
 

@@ -42,7 +42,7 @@ async function expectStartFailure(settings, expectedOutput) {
 }
 
 /** Returns a port on which every connection is closed at once. */
-async function occupyPort(t) {
+async function bindPort(t) {
   const listener = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   t.after(() => listener.close());
@@ -80,7 +80,7 @@ test('TRUST_PROXY takes a list of addresses and ranges', async (t) => {
 });
 
 test('a port in use is reported', async (t) => {
-  await expectStartFailure({ PORT: await occupyPort(t) }, /Cannot listen on HOST and PORT/);
+  await expectStartFailure({ PORT: await bindPort(t) }, /Cannot listen on HOST and PORT/);
 });
 
 test('an absent SMS_MODULE file is reported', async () => {
@@ -102,7 +102,7 @@ test('a MEDIA_DIR that is a file is reported', async () => {
 
 test('an unreachable database is reported without its password', async (t) => {
   const output = await expectStartFailure(
-    { DATABASE_URL: `postgres://milepost:secret@127.0.0.1:${await occupyPort(t)}/milepost` },
+    { DATABASE_URL: `postgres://milepost:secret@127.0.0.1:${await bindPort(t)}/milepost` },
     /Cannot connect to the PostgreSQL database in DATABASE_URL: \w+/,
   );
   assert.doesNotMatch(output, /secret/);
